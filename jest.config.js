@@ -1,0 +1,70 @@
+/** Packages that are published as ES modules or untranspiled source. */
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@exodus/bytes',
+  '@op-engineering',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'nanoid',
+  'react-redux',
+  'victory-native',
+  'jose',
+  'lib-fints',
+];
+
+const baseProject = {
+  modulePathIgnorePatterns: ['<rootDir>/functions/lib/'],
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+const nodeProject = {
+  ...baseProject,
+  testEnvironment: 'node',
+  transform: {
+    '\\.(m?js|ts)$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/src/platform/device/',
+        '<rootDir>/test/(conformance|e2e|emulator|rules)/',
+      ],
+    },
+    {
+      ...baseProject,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: { '\\.mjs$': 'babel-jest' },
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpAppTests.ts'],
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/device/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'conformance',
+      testMatch: ['<rootDir>/test/conformance/**/*.test.ts'],
+    },
+  ],
+};

@@ -1,0 +1,34 @@
+import type { AppConfig } from '../config';
+import type { BankDirectory } from './bankDirectory';
+import type { Biometrics } from './biometrics';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { CryptoProvider } from './cryptoProvider';
+import type { DatabaseDriver } from './databaseDriver';
+import type { DeviceLocale } from './deviceLocale';
+import type { DocumentPicker } from './documentPicker';
+import type { FileStore } from './fileStore';
+import type { FintsTransport } from './fintsTransport';
+import type { Keystore } from './keystore';
+import type { KeyValueStore } from './keyValueStore';
+import type { NetworkStatus } from './networkStatus';
+import type { Sharing } from './sharing';
+
+/** Everything outside the app's own code. An entry point passes it to `App`. */
+export interface AppServices {
+  bankDirectory: BankDirectory;
+  biometrics: Biometrics;
+  clipboard: Clipboard;
+  clock: Clock;
+  config: AppConfig;
+  crypto: CryptoProvider;
+  databaseDriver: DatabaseDriver;
+  deviceLocale: DeviceLocale;
+  documentPicker: DocumentPicker;
+  fileStore: FileStore;
+  fintsTransport: FintsTransport;
+  keystore: Keystore;
+  keyValueStore: KeyValueStore;
+  networkStatus: NetworkStatus;
+  sharing: Sharing;
+}
