@@ -1,0 +1,19 @@
+import type { Clock } from '../../platform/clock';
+import type { FintsTransport } from '../../platform/fintsTransport';
+import type { SecurityProfile } from '../security/securityProfile';
+import type { TanPrompts } from '../tan/tanPrompts';
+import type { ClientState } from './clientState';
+
+/** Everything that the dialogs of one login need. */
+export interface Session {
+  /** Replaced as responses arrive. The caller stores it afterwards, also after a failure. */
+  state: ClientState;
+  readonly bankName: string;
+  /** The address that a bank announces in HIKOM is ignored: it must not redirect the PIN. */
+  readonly address: string;
+  readonly product: { id: string; version: string };
+  readonly security: SecurityProfile;
+  readonly prompts: TanPrompts;
+  readonly transport: FintsTransport;
+  readonly clock: Clock;
+}
