@@ -1,0 +1,35 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { detect } from 'chardet';
+import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../constants/limits';
+import { KontorError } from '../domain/errors';
+
+/** The content of a file or of a FinTS binary element, or text that is already decoded. */
+export type TextSource = Uint8Array | string;
+
+const SAMPLE_BYTE_COUNT = 8192;
+
+/** chardet blocks for seconds on a large file, so it gets the part at the first non-ASCII byte. */
+function getEncodingSample(bytes: Uint8Array): Uint8Array {
+  let index = 0;
+  while (index < bytes.length && bytes[index] < 0x80) {
+    index++;
+  }
+  const startIndex = Math.max(0, index - SAMPLE_BYTE_COUNT / 4);
+  return bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
+}
+
+export function decodeText(source: TextSource): string {
+  if (source.length > MAX_FILE_BYTES) {
+    throw new KontorError('platform.fileTooLarge', `source exceeds ${MAX_FILE_BYTES} bytes`, {
+      megabyteCount: MAX_FILE_MEGABYTES,
+    });
+  }
+  if (typeof source === 'string') {
+    return source;
+  }
+  try {
+    return legacyHookDecode(source, detect(getEncodingSample(source)) ?? undefined);
+  } catch {
+    throw new KontorError('formats.encodingUnsupported', 'source has no supported text encoding');
+  }
+}
