@@ -96,12 +96,12 @@ export function requiresTanSegment(state: ClientState, jobCode: string): boolean
 
 /** Returns whether the bank announces a supported version of `job` and lists it for `account`. */
 export function isJobOffered(state: ClientState, job: SegmentType, account: AccountKey): boolean {
-  return (
-    isJobAnnounced(state, job) &&
-    state.userParameters.accounts.some(
-      candidate => isSameAccount(candidate, account) && candidate.jobCodes.includes(job.code),
-    )
-  );
+  const { accounts, allowsUnlistedJobs } = state.userParameters;
+  const jobCodes = accounts.find(candidate => isSameAccount(candidate, account))?.jobCodes;
+  if (!jobCodes || !isJobAnnounced(state, job)) {
+    return false;
+  }
+  return jobCodes.length === 0 ? allowsUnlistedJobs : jobCodes.includes(job.code);
 }
 
 /** Returns whether the bank announces a version of `job` that Kontor supports. */
