@@ -45,9 +45,3 @@ export interface Account {
   isArchived: boolean;
   sortIndex: number;
 }
-
-export interface AccountGroup {
-  id: string;
-  name: string;
-  sortIndex: number;
-}

@@ -9,3 +9,10 @@ export interface ExchangeRate {
 }
 
 export type ExchangeRates = Partial<Record<CurrencyCode, ExchangeRate>>;
+
+export interface CurrencyConversion {
+  /** The user's default currency, in which totals are shown. */
+  targetCurrency: CurrencyCode;
+  /** Minor units of `targetCurrency` per minor unit of each currency that has a rate. */
+  factors: Partial<Record<CurrencyCode, number>>;
+}

@@ -1,0 +1,33 @@
+import fs from 'node:fs';
+import type { Database } from '@evolu/sqlite-wasm';
+import type { DatabaseDriver } from '../../src/platform/databaseDriver';
+import { installNodeFileSystemVfs } from './nodeFileSystemVfs';
+import { createWasmConnection } from './wasmConnection';
+
+type OpenFile = (filePath: string) => Database;
+
+async function loadSqlite(): Promise<OpenFile> {
+  // Node's own `require`: Jest's cannot load this ES module.
+  const nodeRequire = process.getBuiltinModule('module').createRequire(__filename);
+  const sqliteModule: typeof import('@evolu/sqlite-wasm') = nodeRequire('@evolu/sqlite-wasm');
+  const sqlite = await sqliteModule.default();
+  const vfs = installNodeFileSystemVfs(sqlite);
+  return filePath => new sqlite.oo1.DB({ filename: filePath, flags: 'c', vfs });
+}
+
+let sqliteLoading: Promise<OpenFile> | undefined;
+
+/** The driver for tests and benchmarks: an SQLCipher file at the absolute `filePath`. */
+export function createNodeDatabaseDriver(filePath: string): DatabaseDriver {
+  return {
+    async open(key) {
+      sqliteLoading ??= loadSqlite();
+      const openFile = await sqliteLoading;
+      return createWasmConnection(openFile(filePath), key);
+    },
+    async remove() {
+      fs.rmSync(filePath, { force: true });
+      fs.rmSync(`${filePath}-journal`, { force: true });
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { CREATE_SETTINGS } from './001-settings';
+import { CREATE_LOGINS } from './002-logins';
+import { CREATE_ACCOUNTS } from './003-accounts';
+import { CREATE_CATEGORIES } from './004-categories';
+import { CREATE_TRANSACTIONS } from './005-transactions';
+
+/**
+ * The statements of each migration. `PRAGMA user_version` counts those that were applied.
+ * A released migration never changes; append a new one.
+ */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  CREATE_SETTINGS,
+  CREATE_LOGINS,
+  CREATE_ACCOUNTS,
+  CREATE_CATEGORIES,
+  CREATE_TRANSACTIONS,
+];

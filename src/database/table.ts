@@ -1,0 +1,100 @@
+import type { SqlRow, SqlValue } from '../platform/databaseDriver';
+import { splitIntoChunks } from '../utils/collections';
+import type { Database } from './database';
+
+/** How a property is stored: as it is, as 0 or 1, or as JSON text. */
+type ColumnKind = 'value' | 'boolean' | 'json';
+
+export type ColumnKinds<Row> = { [Property in keyof Row]-?: ColumnKind };
+
+/** Maps the camelCase properties of `Row` to the snake_case columns of one table. */
+export interface Table<Row> {
+  /** `clauses` is the SQL after the table name, such as `WHERE … ORDER BY …`. */
+  selectRows(database: Database, clauses: string, parameters?: SqlValue[]): Promise<Row[]>;
+  findRow(database: Database, id: SqlValue): Promise<Row | null>;
+  insertRows(database: Database, rows: readonly Row[]): Promise<void>;
+  /** Leaves the columns alone whose property is `undefined`. */
+  updateRow(database: Database, id: SqlValue, changes: Partial<Row>): Promise<void>;
+  deleteRow(database: Database, id: SqlValue): Promise<void>;
+}
+
+/** Binds a list of any length as one parameter: `id IN ${JSON_LIST}` with `JSON.stringify(ids)`. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';
+
+const INSERT_CHUNK_SIZE = 1000;
+
+function getColumnName(property: string): string {
+  return property.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}
+
+/** Returns `column_name AS columnName, …`. */
+export function buildSelectList(properties: readonly string[]): string {
+  return properties.map(property => `${getColumnName(property)} AS ${property}`).join(', ');
+}
+
+function encodeValue(value: unknown, kind: ColumnKind): SqlValue {
+  if (value === null || kind === 'value') {
+    return value as SqlValue;
+  }
+  return kind === 'boolean' ? Number(value) : JSON.stringify(value);
+}
+
+function decodeValue(value: SqlValue, kind: ColumnKind): unknown {
+  if (value === null || kind === 'value') {
+    return value;
+  }
+  return kind === 'boolean' ? value === 1 : JSON.parse(String(value));
+}
+
+export function decodeRow<Row>(sqlRow: SqlRow, columnKinds: ColumnKinds<Row>): Row {
+  const row: Record<string, unknown> = {};
+  for (const property in columnKinds) {
+    row[property] = decodeValue(sqlRow[property], columnKinds[property]);
+  }
+  return row as Row;
+}
+
+export function defineTable<Row>(tableName: string, columnKinds: ColumnKinds<Row>): Table<Row> {
+  const properties = Object.keys(columnKinds) as (keyof Row & string)[];
+  const selectSql = `SELECT ${buildSelectList(properties)} FROM ${tableName}`;
+  // One JSON parameter crosses to the native side faster than thousands of bound values.
+  const insertSql = `INSERT INTO ${tableName} (${properties.map(getColumnName).join(', ')})
+    SELECT ${properties.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
+
+  const selectRows: Table<Row>['selectRows'] = async (database, clauses, parameters) => {
+    const sqlRows = await database.execute(`${selectSql} ${clauses}`, parameters);
+    return sqlRows.map(sqlRow => decodeRow(sqlRow, columnKinds));
+  };
+
+  return {
+    selectRows,
+    async findRow(database, id) {
+      const [row] = await selectRows(database, 'WHERE id = ?', [id]);
+      return row ?? null;
+    },
+    async insertRows(database, rows) {
+      for (const chunk of splitIntoChunks(rows, INSERT_CHUNK_SIZE)) {
+        const values = chunk.map(row =>
+          properties.map(property => encodeValue(row[property], columnKinds[property])),
+        );
+        await database.execute(insertSql, [JSON.stringify(values)]);
+      }
+    },
+    async updateRow(database, id, changes) {
+      const changed = properties.filter(property => changes[property] !== undefined);
+      if (changed.length > 0) {
+        const assignments = changed.map(property => `${getColumnName(property)} = ?`).join(', ');
+        const values = changed.map(property =>
+          encodeValue(changes[property], columnKinds[property]),
+        );
+        await database.execute(`UPDATE ${tableName} SET ${assignments} WHERE id = ?`, [
+          ...values,
+          id,
+        ]);
+      }
+    },
+    async deleteRow(database, id) {
+      await database.execute(`DELETE FROM ${tableName} WHERE id = ?`, [id]);
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import type { CurrencyConversion } from '../types/exchangeRate';
+import type {
+  TransactionCursor,
+  TransactionFilter,
+  TransactionListItem,
+  TransactionSummary,
+} from '../types/transaction';
+import type { Database } from './database';
+import { buildSelectList, decodeRow, type ColumnKinds } from './table';
+import { buildFilterSql, type FilterSql, type LineTable } from './transactionFilterSql';
+
+export const PAGE_SIZE = 50;
+
+const STORED_COLUMNS = {
+  id: 'value',
+  accountId: 'value',
+  bookingDate: 'value',
+  amountMinor: 'value',
+  currency: 'value',
+  status: 'value',
+  counterpartyName: 'value',
+  purpose: 'value',
+  bookingText: 'value',
+  categoryId: 'value',
+  hasSplits: 'boolean',
+  isTransfer: 'boolean',
+  needsReview: 'boolean',
+} as const;
+
+const ITEM_COLUMNS: ColumnKinds<TransactionListItem> = {
+  ...STORED_COLUMNS,
+  matchedMinor: 'value',
+  convertedMinor: 'value',
+};
+
+/** Sums `buildAmount` over the lines of one transaction that match the filter. */
+function buildLineSum(filterSql: FilterSql, buildAmount: (table: LineTable) => string): string {
+  return `CASE WHEN has_splits THEN (
+      SELECT sum(${buildAmount('splits')}) FROM splits
+      WHERE transaction_id = transactions.id AND ${filterSql.buildLineCondition('splits')}
+    ) ELSE ${buildAmount('transactions')} END`;
+}
+
+function buildWhereClause(filter: TransactionFilter, filterSql: FilterSql): string {
+  if (!filter.categoryIds && !filter.flow) {
+    return filterSql.transactionCondition;
+  }
+  return `${filterSql.transactionCondition} AND CASE WHEN has_splits THEN EXISTS (
+      SELECT 1 FROM splits
+      WHERE transaction_id = transactions.id AND ${filterSql.buildLineCondition('splits')}
+    ) ELSE ${filterSql.buildLineCondition('transactions')} END`;
+}
+
+/** Returns up to `PAGE_SIZE` rows after `cursor`, newest first. */
+export async function listTransactionPage(
+  database: Database,
+  filter: TransactionFilter,
+  conversion: CurrencyConversion,
+  cursor: TransactionCursor | null = null,
+): Promise<TransactionListItem[]> {
+  const filterSql = buildFilterSql(filter, conversion);
+  const { bindValue } = filterSql;
+  const cursorCondition = cursor
+    ? `AND (booking_date, id) < (${bindValue(cursor.bookingDate)}, ${bindValue(cursor.id)})`
+    : '';
+  const sqlRows = await database.execute(
+    `SELECT ${buildSelectList(Object.keys(STORED_COLUMNS))},
+       ${buildLineSum(filterSql, table => `${table}.amount_minor`)} AS matchedMinor,
+       ${buildLineSum(filterSql, filterSql.buildConvertedAmount)} AS convertedMinor
+     FROM ${filterSql.source}
+     WHERE ${buildWhereClause(filter, filterSql)} ${cursorCondition}
+     ORDER BY booking_date DESC, id DESC LIMIT ${PAGE_SIZE}`,
+    filterSql.parameters,
+  );
+  return sqlRows.map(sqlRow => decodeRow(sqlRow, ITEM_COLUMNS));
+}
+
+export async function summariseTransactions(
+  database: Database,
+  filter: TransactionFilter,
+  conversion: CurrencyConversion,
+): Promise<TransactionSummary> {
+  const filterSql = buildFilterSql(filter, conversion);
+  const { bindValue } = filterSql;
+  const [{ amountMinor, ...counts }] = await database.execute<
+    Omit<TransactionSummary, 'total'> & { amountMinor: number }
+  >(
+    `SELECT count(*) AS transactionCount,
+       coalesce(sum(${buildLineSum(filterSql, filterSql.buildConvertedAmount)}), 0) AS amountMinor,
+       count(*) FILTER (
+         WHERE currency <> ${bindValue(conversion.targetCurrency)}
+           AND ${bindValue(JSON.stringify(conversion.factors))} ->> currency IS NULL
+       ) AS unconvertedCount
+     FROM ${filterSql.source} WHERE ${buildWhereClause(filter, filterSql)}`,
+    filterSql.parameters,
+  );
+  return { ...counts, total: { amountMinor, currency: conversion.targetCurrency } };
+}

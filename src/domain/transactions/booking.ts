@@ -1,0 +1,35 @@
+import type { IsoDate } from '../../types/primitives';
+import type { EntrySource, StatementEntry } from '../../types/statement';
+import type { Booking } from '../../types/transaction';
+
+/** An entry that the bank has not dated gets the date `today`. */
+export function buildBooking(entry: StatementEntry, source: EntrySource, today: IsoDate): Booking {
+  const bookingDate = entry.bookingDate ?? entry.valueDate ?? today;
+  return {
+    bookingDate,
+    valueDate: entry.valueDate ?? bookingDate,
+    amountMinor: entry.amountMinor,
+    currency: entry.currency,
+    status: entry.status,
+    source,
+    counterpartyName: entry.counterpartyName,
+    counterpartyIban: entry.counterpartyIban ?? null,
+    counterpartyBic: entry.counterpartyBic ?? null,
+    purpose: entry.purpose,
+    bookingText: entry.bookingText ?? null,
+    bankReference: entry.bankReference ?? null,
+    endToEndId: entry.endToEndId ?? null,
+    batchReference: entry.batchReference ?? null,
+    mandateId: entry.mandateId ?? null,
+    creditorId: entry.creditorId ?? null,
+    returnReason: entry.returnReason ?? null,
+    originalAmount: entry.originalAmount ?? null,
+  };
+}
+
+/** Fees, interest and card entries often have no counterparty; their text names them instead. */
+export function getBookingTitle(
+  booking: Pick<Booking, 'counterpartyName' | 'purpose' | 'bookingText'>,
+): string {
+  return booking.counterpartyName || booking.purpose || booking.bookingText || '';
+}

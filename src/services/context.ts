@@ -1,0 +1,21 @@
+import type { Database } from '../database/database';
+import type { AppServices } from '../platform/appServices';
+import { createSession, type Session } from './vault/session';
+
+/** What use cases can reach while the app is locked. Each one picks the members that it needs. */
+export interface AppContext extends AppServices {
+  session: Session;
+}
+
+export interface UnlockedContext extends AppContext {
+  database: Database;
+}
+
+export function createAppContext(services: AppServices): AppContext {
+  return { ...services, session: createSession() };
+}
+
+/** Throws `unlock.locked` while the app is locked. */
+export function getUnlockedContext(context: AppContext): UnlockedContext {
+  return { ...context, database: context.session.getVault().database };
+}

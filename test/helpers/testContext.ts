@@ -1,0 +1,64 @@
+import { webcrypto } from 'node:crypto';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { createNodeDatabaseDriver } from '../../dev/sqlite/nodeDatabaseDriver';
+import { createBankDirectory } from '../../src/platform/bundledBankDirectory';
+import { createWebCryptoProvider } from '../../src/platform/webCryptoProvider';
+import { createAppContext, getUnlockedContext } from '../../src/services/context';
+import { createVault } from '../../src/services/vault/createVault';
+import { createFakeClock } from '../fakes/fakeClock';
+import { createFakeNetworkStatus } from '../fakes/fakeNetworkStatus';
+import {
+  createMemoryFileStore,
+  createMemoryKeystore,
+  createMemoryKeyValueStore,
+} from '../fakes/memoryStores';
+
+export const TEST_PASSWORD = 'correct horse';
+
+const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'kontor-test-'));
+let databaseCount = 0;
+
+afterAll(() => fs.rmSync(temporaryDirectory, { recursive: true }));
+
+function rejectBankAccess() {
+  return Promise.reject(new Error('this test passed no fintsTransport'));
+}
+
+/** Returns the `AppServices` of a fresh install: real encryption and SQLite, fakes for the rest. */
+export function createTestServices(overrides = {}) {
+  const databasePath = path.join(temporaryDirectory, `${databaseCount++}.db`);
+  return {
+    databasePath,
+    bankDirectory: createBankDirectory(),
+    biometrics: { getBiometryType: async () => null },
+    clipboard: { copyText: jest.fn() },
+    clock: createFakeClock(),
+    config: {
+      appVersion: '1.0.0',
+      fintsProductId: 'KONTORTESTPRODUCT00000000',
+      relayUrl: 'http://127.0.0.1',
+      entitlementPublicKey: '',
+      supportAddress: 'support@kontor.example',
+    },
+    crypto: createWebCryptoProvider(webcrypto),
+    databaseDriver: createNodeDatabaseDriver(databasePath),
+    deviceLocale: { getLanguageTag: () => 'en-GB' },
+    documentPicker: { pickFile: jest.fn(async () => null) },
+    fileStore: createMemoryFileStore(),
+    fintsTransport: { checkAddress: rejectBankAccess, connect: rejectBankAccess },
+    keystore: createMemoryKeystore(),
+    keyValueStore: createMemoryKeyValueStore(),
+    networkStatus: createFakeNetworkStatus(),
+    sharing: { shareFile: jest.fn(async () => true), openMailDraft: jest.fn(async () => {}) },
+    ...overrides,
+  };
+}
+
+/** Returns an `UnlockedContext` with an empty database. */
+export async function createTestContext(overrides = {}) {
+  const context = createAppContext(createTestServices(overrides));
+  await createVault(context, TEST_PASSWORD, async () => {});
+  return getUnlockedContext(context);
+}
