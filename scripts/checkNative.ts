@@ -1,0 +1,105 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { PROJECT_DIRECTORY, resolveProjectPath } from '../dev/server/projectPaths';
+
+const PLATFORMS = ['android', 'ios'];
+const DEVELOPMENT_DIRECTORIES = ['bench', 'dev', 'scripts', 'test'];
+
+/** The hosts for which hermes-compiler ships a binary. */
+const HERMESC_PATHS: Partial<Record<string, string>> = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+};
+
+interface AutolinkingConfig {
+  dependencies: Record<string, { platforms: Record<string, object | null> }>;
+}
+
+function runCommand(command: string, commandArguments: string[]): string {
+  return execFileSync(command, commandArguments, {
+    cwd: PROJECT_DIRECTORY,
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+    stdio: 'pipe',
+  });
+}
+
+function checkAutolinking(): void {
+  const { dependencies }: AutolinkingConfig = JSON.parse(runCommand('react-native', ['config']));
+  for (const [name, { platforms }] of Object.entries(dependencies)) {
+    const missingPlatform = PLATFORMS.find(platform => !platforms[platform]);
+    if (missingPlatform) {
+      throw new Error(`${name} is not autolinked on ${missingPlatform}`);
+    }
+  }
+  console.log(`Autolinking: ${Object.keys(dependencies).length} libraries on both platforms`);
+}
+
+function checkCodegen(outputDirectory: string): void {
+  runCommand('react-native', ['codegen', '--platform=all', `--outputPath=${outputDirectory}`]);
+  console.log('Codegen: passed');
+}
+
+/** Returns the path of the bundle. */
+function buildReleaseBundle(platform: string, outputDirectory: string): string {
+  const bundlePath = path.join(outputDirectory, `${platform}.js`);
+  runCommand('react-native', [
+    'bundle',
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+  ]);
+  return bundlePath;
+}
+
+function checkBundleSources(bundlePath: string): void {
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const developmentModules = sources.filter(source =>
+    DEVELOPMENT_DIRECTORIES.some(directory =>
+      source.startsWith(resolveProjectPath(directory) + path.sep),
+    ),
+  );
+  if (developmentModules.length > 0) {
+    throw new Error(`The release bundle contains ${developmentModules.join(', ')}`);
+  }
+  console.log(`${path.basename(bundlePath)}: ${sources.length} modules, no development code`);
+}
+
+function compileBytecode(bundlePath: string): void {
+  const host = `${process.platform}-${process.arch}`;
+  const hermescPath = HERMESC_PATHS[host];
+  if (!hermescPath) {
+    console.warn(`${path.basename(bundlePath)}: not compiled, there is no hermesc for ${host}`);
+    return;
+  }
+  runCommand(resolveProjectPath(`node_modules/hermes-compiler/hermesc/${hermescPath}`), [
+    '-emit-binary',
+    '-w',
+    `-out=${bundlePath}.hbc`,
+    bundlePath,
+  ]);
+  console.log(`${path.basename(bundlePath)}: compiled to Hermes bytecode`);
+}
+
+function checkNative(): void {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'kontor-native-'));
+  try {
+    checkAutolinking();
+    checkCodegen(outputDirectory);
+    for (const platform of PLATFORMS) {
+      const bundlePath = buildReleaseBundle(platform, outputDirectory);
+      checkBundleSources(bundlePath);
+      compileBytecode(bundlePath);
+    }
+  } finally {
+    rmSync(outputDirectory, { recursive: true });
+  }
+}
+
+checkNative();

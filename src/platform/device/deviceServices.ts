@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import QuickCrypto from 'react-native-quick-crypto';
+import type { AppConfig } from '../../config';
+import type { AppServices } from '../appServices';
+import { createBankDirectory } from '../bundledBankDirectory';
+import { systemClock } from '../clock';
+import { createRelayFintsTransport } from '../relayFintsTransport';
+import { createWebCryptoProvider } from '../webCryptoProvider';
+import { deviceBiometrics } from './deviceBiometrics';
+import { deviceDatabaseDriver } from './deviceDatabaseDriver';
+import { deviceDocumentPicker } from './deviceDocumentPicker';
+import { createDeviceFileStore } from './deviceFileStore';
+import { deviceKeystore } from './deviceKeystore';
+import { createDeviceNetworkStatus } from './deviceNetworkStatus';
+import { createDeviceSharing } from './deviceSharing';
+
+export function createDeviceServices(config: AppConfig): AppServices {
+  return {
+    bankDirectory: createBankDirectory(),
+    biometrics: deviceBiometrics,
+    clipboard: { copyText: text => Clipboard.setString(text) },
+    clock: systemClock,
+    config,
+    crypto: createWebCryptoProvider(QuickCrypto),
+    databaseDriver: deviceDatabaseDriver,
+    deviceLocale: { getLanguageTag: () => Intl.DateTimeFormat().resolvedOptions().locale },
+    documentPicker: deviceDocumentPicker,
+    fileStore: createDeviceFileStore(),
+    fintsTransport: createRelayFintsTransport(config.relayUrl),
+    keystore: deviceKeystore,
+    // Unlike the instances from `createAsyncStorage`, the default one is excluded from iOS backups.
+    keyValueStore: AsyncStorage,
+    networkStatus: createDeviceNetworkStatus(),
+    sharing: createDeviceSharing(),
+  };
+}
