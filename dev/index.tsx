@@ -1,0 +1,32 @@
+import '../src/platform/device/installGlobals';
+import { Suspense, use, type ReactElement } from 'react';
+import { AppRegistry, NativeModules } from 'react-native';
+import { App } from '../App';
+import { name as appName } from '../app.json';
+import type { AppServices } from '../src/platform/appServices';
+import { deviceComponents } from '../src/platform/device/deviceComponents';
+import { createDeviceServices } from '../src/platform/device/deviceServices';
+import { loadBackendServices } from './backendServices';
+
+/** Metro forwards to the backend, so any device that can load the bundle can reach it. */
+async function loadDebugServices(): Promise<AppServices> {
+  const metroOrigin = new URL(NativeModules.SourceCode.getConstants().scriptURL).origin;
+  const backendServices = await loadBackendServices(metroOrigin);
+  return { ...createDeviceServices(backendServices.config), ...backendServices };
+}
+
+const servicesPromise = loadDebugServices();
+
+function ConnectedApp(): ReactElement {
+  return <App services={use(servicesPromise)} components={deviceComponents} />;
+}
+
+function DebugApp(): ReactElement {
+  return (
+    <Suspense>
+      <ConnectedApp />
+    </Suspense>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => DebugApp);

@@ -1,0 +1,33 @@
+import { AppRegistry } from 'react-native';
+import { App } from '../../App';
+import { name as appName } from '../../app.json';
+import { previewComponents } from './components/previewComponents';
+import { loadPreviewServices } from './services/previewServices';
+
+/** Resolves once no other tab has the database open. The lock is held until this tab closes. */
+function acquireDatabaseLock(): Promise<void> {
+  return new Promise(resolve => {
+    navigator.locks.request('database', () => {
+      resolve();
+      return new Promise(() => {});
+    });
+  });
+}
+
+async function startPreview(): Promise<void> {
+  document.body.dataset.status = 'Kontor is open in another tab. Close that tab to continue here.';
+  await acquireDatabaseLock();
+  delete document.body.dataset.status;
+
+  const services = await loadPreviewServices();
+  // On a phone the fonts are available before the first layout.
+  await Promise.all(Array.from(document.fonts, font => font.load()));
+
+  AppRegistry.registerComponent(appName, () => App);
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+    initialProps: { services, components: previewComponents },
+  });
+}
+
+startPreview();
