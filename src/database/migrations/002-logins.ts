@@ -8,12 +8,11 @@ export const CREATE_LOGINS = [
     customer_id TEXT,
     security_method TEXT NOT NULL,
     pin TEXT,
-    tan_method_id TEXT,
-    tan_medium_name TEXT,
     key_file_ref TEXT,
-    client_state TEXT,
+    client_state TEXT NOT NULL,
     status TEXT NOT NULL,
     last_error TEXT,
-    last_sync_at INTEGER
+    last_sync_at INTEGER,
+    is_auto_refresh_enabled INTEGER NOT NULL
   ) STRICT`,
 ];

@@ -8,7 +8,7 @@ import { findJobVersion } from './bankParameters';
 import { findReturnCode, hasReturnCode, RETURN_CODES, type BankResponse } from './bankResponse';
 import { requiresTanSegment } from './clientState';
 import type { MessageChannel } from './messageChannel';
-import type { Session } from './session';
+import type { BankSession } from './bankSession';
 import { buildTanRequest, completeTanStep } from './tanStep';
 
 /** Ends the paging at a bank that returns touchdown points without end. */
@@ -20,7 +20,7 @@ export function createJobNotOfferedError(bankName: string, jobCode: string): Kon
 
 /** An initialised dialog, in which jobs run one after another. */
 export class Dialog {
-  readonly session: Session;
+  readonly session: BankSession;
   readonly tanMethod: TanMethod | null;
   private readonly channel: MessageChannel;
 

@@ -13,7 +13,7 @@ import {
 } from './clientState';
 import type { Dialog } from './dialog';
 import { openDialog } from './openDialog';
-import type { Session } from './session';
+import type { BankSession } from './bankSession';
 
 const NEW_SYSTEM_ID_MODE = 0;
 // Sparkassen reject the filter for active media, so all are requested.
@@ -29,7 +29,7 @@ function isRecoverableError(error: unknown, returnCode: string): boolean {
   );
 }
 
-async function selectTanMethod(session: Session): Promise<TanMethod | null> {
+async function selectTanMethod(session: BankSession): Promise<TanMethod | null> {
   const { state, bankName, prompts } = session;
   const methods = listTanMethods(state);
   if (methods.length === 0) {
@@ -54,7 +54,7 @@ async function selectTanMethod(session: Session): Promise<TanMethod | null> {
   return findSelectedTanMethod(session.state);
 }
 
-async function selectTanMedium(session: Session, tanMethod: TanMethod): Promise<void> {
+async function selectTanMedium(session: BankSession, tanMethod: TanMethod): Promise<void> {
   const { bankName, prompts } = session;
   const dialog = await openDialog(session, { tanMethod, tanJobCode: HKTAB.code });
   const results = await dialog
@@ -73,7 +73,7 @@ async function selectTanMedium(session: Session, tanMethod: TanMethod): Promise<
 }
 
 /** Returns the stored TAN method, or selects one. Asks the user only if there is a choice. */
-async function prepareTanMethod(session: Session): Promise<TanMethod | null> {
+async function prepareTanMethod(session: BankSession): Promise<TanMethod | null> {
   if (!session.security.usesTan) {
     return null;
   }
@@ -86,7 +86,7 @@ async function prepareTanMethod(session: Session): Promise<TanMethod | null> {
 }
 
 /** Obtains a system ID, the bank parameters and the user's TAN methods. */
-async function synchronise(session: Session): Promise<void> {
+async function synchronise(session: BankSession): Promise<void> {
   session.state = { ...session.state, systemId: UNASSIGNED_SYSTEM_ID };
   const extraSegments = [HKSYN.encode({ mode: NEW_SYSTEM_ID_MODE })];
   const dialog = await openDialog(session, { tanMethod: null, extraSegments }).catch(
@@ -103,7 +103,7 @@ async function synchronise(session: Session): Promise<void> {
 }
 
 /** Opens a dialog for jobs, after any synchronisation and TAN set-up. The caller closes it. */
-export async function logIn(session: Session): Promise<Dialog> {
+export async function logIn(session: BankSession): Promise<Dialog> {
   if (session.state.systemId !== UNASSIGNED_SYSTEM_ID) {
     try {
       return await openDialog(session, { tanMethod: await prepareTanMethod(session) });

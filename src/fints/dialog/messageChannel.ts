@@ -9,7 +9,7 @@ import type { TanMethod } from '../tan/tanMethods';
 import { BankError, listFailures } from './bankError';
 import { hasReturnCode, readResponse, RETURN_CODES, type BankResponse } from './bankResponse';
 import { applyResponse } from './clientState';
-import type { Session } from './session';
+import type { BankSession } from './bankSession';
 
 const INITIAL_DIALOG_ID = '0';
 
@@ -18,7 +18,7 @@ type ChannelStatus = 'new' | 'open' | 'interrupted' | 'ended';
 
 /** Numbers, wraps and exchanges the messages of one dialog. */
 export class MessageChannel {
-  readonly session: Session;
+  readonly session: BankSession;
   readonly tanMethod: TanMethod | null;
   private readonly connection: FintsConnection;
   /** A user ID that the bank assigns with 3072 applies from the next dialog on. */
@@ -27,7 +27,7 @@ export class MessageChannel {
   private messageCount = 0;
   private status: ChannelStatus = 'new';
 
-  constructor(session: Session, connection: FintsConnection, tanMethod: TanMethod | null) {
+  constructor(session: BankSession, connection: FintsConnection, tanMethod: TanMethod | null) {
     this.session = session;
     this.connection = connection;
     this.tanMethod = tanMethod;

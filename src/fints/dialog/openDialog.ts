@@ -3,7 +3,7 @@ import type { SegmentContent } from '../syntax/segment';
 import type { TanMethod } from '../tan/tanMethods';
 import { Dialog } from './dialog';
 import { MessageChannel } from './messageChannel';
-import type { Session } from './session';
+import type { BankSession } from './bankSession';
 import { buildTanRequest, completeTanStep } from './tanStep';
 
 const SYSTEM_ID_REQUIRED = 1;
@@ -17,7 +17,7 @@ export interface DialogOptions {
   extraSegments?: SegmentContent[];
 }
 
-function buildIdentification({ state, product }: Session): SegmentContent[] {
+function buildIdentification({ state, product }: BankSession): SegmentContent[] {
   return [
     HKIDN.encode({
       bankCode: state.bankCode,
@@ -36,7 +36,7 @@ function buildIdentification({ state, product }: Session): SegmentContent[] {
 }
 
 /** Initialises a dialog, with strong authentication if the bank asks. The caller closes it. */
-export async function openDialog(session: Session, options: DialogOptions): Promise<Dialog> {
+export async function openDialog(session: BankSession, options: DialogOptions): Promise<Dialog> {
   const { tanMethod, tanJobCode = HKIDN.code, extraSegments = [] } = options;
   const connection = await session.transport.connect(session.address);
   const channel = new MessageChannel(session, connection, tanMethod);

@@ -1,5 +1,6 @@
 import { KontorError } from '../../domain/errors';
 import type { BankPrompt, BankQuestion } from '../../types/bankPrompt';
+import { limitInputWait } from './limitInputWait';
 
 export interface OpenPrompt {
   /** Rejects with `common.cancelled` when the user cancels. Never resolves. */
@@ -45,14 +46,12 @@ export class PromptQueue {
     bankName: string,
     buildQuestion: (submit: (answer: Answer) => void) => BankQuestion,
   ): Promise<Answer> {
-    return new Promise((resolve, reject) => {
-      const question = buildQuestion(answer => {
-        prompt.close();
-        resolve(answer);
-      });
-      const prompt = this.openPrompt(bankName, question);
+    let prompt: OpenPrompt;
+    const answer = new Promise<Answer>((resolve, reject) => {
+      prompt = this.openPrompt(bankName, buildQuestion(resolve));
       prompt.cancellation.catch(reject);
     });
+    return limitInputWait(answer).finally(() => prompt.close());
   }
 
   cancelAll(): void {

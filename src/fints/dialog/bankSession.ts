@@ -5,7 +5,7 @@ import type { TanPrompts } from '../tan/tanPrompts';
 import type { ClientState } from './clientState';
 
 /** Everything that the dialogs of one login need. */
-export interface Session {
+export interface BankSession {
   /** Replaced as responses arrive. The caller stores it afterwards, also after a failure. */
   state: ClientState;
   readonly bankName: string;
@@ -13,7 +13,7 @@ export interface Session {
   readonly address: string;
   readonly product: { id: string; version: string };
   readonly security: SecurityProfile;
-  readonly prompts: TanPrompts;
+  prompts: TanPrompts;
   readonly transport: FintsTransport;
   readonly clock: Clock;
 }
