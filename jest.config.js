@@ -12,9 +12,13 @@ const UNTRANSPILED_PACKAGES = [
   'nanoid',
   'react-redux',
   'victory-native',
+  'get-port',
   'jose',
   'lib-fints',
 ];
+
+/** Projects in `test/<name>/`. Each test file starts the servers that it needs. */
+const DIRECTORY_PROJECTS = ['conformance', 'e2e', 'emulator', 'rules'];
 
 const baseProject = {
   modulePathIgnorePatterns: ['<rootDir>/functions/lib/'],
@@ -48,7 +52,7 @@ module.exports = {
       testPathIgnorePatterns: [
         '/node_modules/',
         '<rootDir>/src/platform/device/',
-        '<rootDir>/test/(conformance|e2e|emulator|rules)/',
+        `<rootDir>/test/(${DIRECTORY_PROJECTS.join('|')})/`,
       ],
     },
     {
@@ -61,10 +65,10 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpAppTests.ts'],
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/device/**/*.test.ts'],
     },
-    {
+    ...DIRECTORY_PROJECTS.map(name => ({
       ...nodeProject,
-      displayName: 'conformance',
-      testMatch: ['<rootDir>/test/conformance/**/*.test.ts'],
-    },
+      displayName: name,
+      testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+    })),
   ],
 };
