@@ -83,6 +83,18 @@ export function parseAmountInput(text: string, currency: CurrencyCode, language:
   return parseDecimal(decimalText, currency);
 }
 
+export function parsePositiveAmountInput(
+  text: string,
+  currency: CurrencyCode,
+  language: Language,
+): number {
+  const amountMinor = parseAmountInput(text, currency, language);
+  if (amountMinor <= 0) {
+    throw new KontorError('common.amountNotPositive', 'amount must be above 0');
+  }
+  return amountMinor;
+}
+
 /** Formats `amountMinor` with all decimals and no digit grouping, such as `-1234.50`. */
 export function formatDecimal(
   amountMinor: number,

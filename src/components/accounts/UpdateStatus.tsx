@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatElapsedTime } from '../../domain/formatting';
+import { useTimestamp } from '../../hooks/useClock';
+import { useFormatters, useLanguage } from '../../hooks/useFormatters';
+import type { Timestamp } from '../../types/primitives';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+export function UpdatedCaption({ updatedAt }: { updatedAt: Timestamp }): ReactElement {
+  const { t } = useTranslation('accounts');
+  const elapsedTime = formatElapsedTime(updatedAt, useTimestamp(CLOCK_INTERVAL_MS), useLanguage());
+  return (
+    <AppText variant="caption" colour="textSecondary">
+      {t('updated', { elapsedTime })}
+    </AppText>
+  );
+}
+
+export function OfflineBanner({ updatedAt }: { updatedAt: Timestamp | null }): ReactElement {
+  const { t } = useTranslation('accounts');
+  const { formatDateTime } = useFormatters();
+  const title =
+    updatedAt === null ? t('offline') : t('offlineSince', { time: formatDateTime(updatedAt) });
+  return <Banner tone="warning" icon="wifi-off" title={title} />;
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../constants/typography';
+import type { MoneyFormat } from '../../domain/formatting';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Money } from '../../types/primitives';
+import { AppText, type AppTextProps } from './AppText';
+
+/** The advance of a monospaced character, relative to the font size. */
+const CHARACTER_WIDTH_RATIO = 0.57;
+
+/** The screen margins and the padding of a card. */
+const HORIZONTAL_INSET = 72;
+
+interface Props extends AppTextProps, MoneyFormat {
+  money: Money;
+  /** The type shrinks to fit this width. By default it is that of a card's content. */
+  maxWidth?: number;
+}
+
+/** An amount that is never cut off. With `isSigned`, income is green and has a plus sign. */
+export function AmountText({
+  money,
+  isSigned,
+  isRounded,
+  isHidden,
+  maxWidth,
+  variant = 'amount',
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const { formatMoney } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const text = formatMoney(money, { isSigned, isRounded, isHidden });
+  const widthPerPoint = text.length * CHARACTER_WIDTH_RATIO * Math.min(fontScale, MAX_FONT_SCALE);
+  const fittingSize = (maxWidth ?? width - HORIZONTAL_INSET) / widthPerPoint;
+  return (
+    <AppText
+      variant={variant}
+      colour={isSigned && money.amountMinor > 0 ? 'success' : 'text'}
+      style={[{ fontSize: Math.min(TYPOGRAPHY[variant].fontSize, fittingSize) }, style]}
+      {...textProps}
+    >
+      {text}
+    </AppText>
+  );
+}

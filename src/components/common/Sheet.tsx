@@ -1,0 +1,114 @@
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { RADIUS, SCREEN_MARGIN } from '../../constants/layout';
+import { createStyleHook } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+
+export interface SheetState {
+  isVisible: boolean;
+  /** Called when the user dismisses the sheet. It must clear `isVisible`. */
+  onClose: () => void;
+}
+
+interface Props extends SheetState, PropsWithChildren {
+  title?: string;
+  /** Stays above the scrolling content, such as a search field. */
+  header?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  /** Called after the closing animation. iOS cannot present another sheet or picker before it. */
+  onHidden?: () => void;
+  /** If `false`, neither a swipe, the backdrop nor the back button closes the sheet. */
+  isDismissible?: boolean;
+  /** Set for a sheet beside the navigator. It needs no native modal, so it can open at any time. */
+  isAtRoot?: boolean;
+}
+
+export function Sheet({
+  isVisible,
+  onClose,
+  onHidden,
+  title,
+  header,
+  footer,
+  isDismissible = true,
+  isAtRoot,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const [phase, setPhase] = useState<'hidden' | 'shown' | 'hiding' | 'dismissed' | 'closed'>(
+    'hidden',
+  );
+
+  // ActionSheet is imperative and keeps the `onClose` of the render in which hiding began, so its
+  // callback only records a phase, and this effect acts on it with the current props.
+  useEffect(() => {
+    if (phase === 'hidden' && isVisible) {
+      Keyboard.dismiss();
+      sheetRef.current?.show();
+      setPhase('shown');
+    } else if (phase === 'shown' && !isVisible) {
+      setPhase('hiding');
+      sheetRef.current?.hide();
+    } else if (phase === 'dismissed') {
+      onClose();
+      setPhase('closed');
+    } else if (phase === 'closed') {
+      onHidden?.();
+      setPhase('hidden');
+    }
+  }, [isVisible, onClose, onHidden, phase]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      isModal={!isAtRoot}
+      closable={isDismissible}
+      gestureEnabled={isDismissible}
+      headerAlwaysVisible
+      defaultOverlayOpacity={0.4}
+      backdropProps={{ 'aria-label': t('dismiss'), accessible: isDismissible }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      onClose={() => setPhase(current => (current === 'shown' ? 'dismissed' : 'closed'))}
+    >
+      <View style={styles.header}>
+        {title !== undefined && (
+          <AppText role="heading" variant="heading" isCentred>
+            {title}
+          </AppText>
+        )}
+        {header}
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </ActionSheet>
+  );
+}
+
+const useStyles = createStyleHook(colours =>
+  StyleSheet.create({
+    sheet: {
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      backgroundColor: colours.surface,
+    },
+    indicator: { width: 40, height: 4, marginTop: 10, backgroundColor: colours.border },
+    header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8, gap: 12 },
+    content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12, gap: 12 },
+    footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12, gap: 8 },
+  }),
+);

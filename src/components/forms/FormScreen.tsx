@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+
+interface Props<Values extends FieldValues, Output> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** A rejection is shown, and the input stays. */
+  onSave: (output: Output) => Promise<unknown>;
+  /** Replaces going back after a save. */
+  onSaved?: () => void;
+  saveLabel?: string;
+  /** Disables saving and says why. */
+  disabledReason?: string;
+  actions?: ReactNode;
+}
+
+/** A form that validates, saves once and closes, and that asks before discarding input. */
+export function FormScreen<Values extends FieldValues, Output>({
+  form,
+  onSave,
+  onSaved,
+  saveLabel,
+  disabledReason,
+  ...screenProps
+}: Props<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const save = useAction(() =>
+    form.handleSubmit(async output => {
+      await onSave(output);
+      leaveScreen(onSaved);
+    })(),
+  );
+  return (
+    <Screen
+      {...screenProps}
+      kind="form"
+      footer={
+        <>
+          {disabledReason !== undefined && (
+            <AppText variant="caption" colour="textSecondary" isCentred>
+              {disabledReason}
+            </AppText>
+          )}
+          <Button
+            label={saveLabel ?? t('save')}
+            isDisabled={disabledReason !== undefined}
+            isLoading={save.isRunning}
+            onPress={save.run}
+          />
+        </>
+      }
+    />
+  );
+}

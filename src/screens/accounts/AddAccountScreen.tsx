@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ACCOUNT_TILES } from '../../components/accounts/accountAppearance';
+import { ListCard } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { Section } from '../../components/common/Section';
+import type { ScreenProps } from '../../types/navigation';
+
+const MANUAL_TYPES = ['cash', 'paypal', 'offline'] as const;
+
+export function AddAccountScreen({ navigation }: ScreenProps<'AddAccount'>): ReactElement {
+  const { t } = useTranslation('accounts');
+  return (
+    <Screen title={t('add.title')}>
+      <Section title={t('add.byHand')}>
+        <ListCard>
+          {MANUAL_TYPES.map(type => (
+            <ListRow
+              key={type}
+              {...ACCOUNT_TILES[type]}
+              title={t(`types.${type}`)}
+              subtitle={t(`add.${type}`)}
+              onPress={() => navigation.navigate('NewAccount', { type })}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}

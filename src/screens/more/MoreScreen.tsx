@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/common/Card';
+import { IconButton } from '../../components/common/IconButton';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { Section } from '../../components/common/Section';
+import { PALETTE } from '../../constants/colours';
+import { useAppDispatch } from '../../hooks/useStore';
+import { lockApp } from '../../store/thunks/vaultThunks';
+
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation(['common', 'accounts']);
+  const { navigate } = useNavigation();
+  const dispatch = useAppDispatch();
+  return (
+    <Screen
+      kind="tab"
+      title={t('tabs.More')}
+      actions={
+        <IconButton
+          icon="lock"
+          label={t('more.lock')}
+          onPress={() => dispatch(lockApp('lockedByUser'))}
+        />
+      }
+    >
+      <Section title={t('more.organise')}>
+        <ListCard>
+          <ListRow
+            icon="layers"
+            tint={PALETTE.violet}
+            title={t('accounts:arrange.title')}
+            onPress={() => navigate('ArrangeAccounts')}
+          />
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountType } from './account';
+import type { RuleCondition } from './rule';
+import type { TransactionFilter, TransactionId } from './transaction';
+
+export type LockStackParameters = {
+  Welcome: undefined;
+  CreatePassword: undefined;
+  Unlock: undefined;
+  ForgotPassword: undefined;
+};
+
+export type TabParameters = {
+  Accounts: undefined;
+  Analysis: undefined;
+  Budgets: undefined;
+  More: undefined;
+};
+
+export type AppStackParameters = {
+  Tabs: NavigatorScreenParams<TabParameters> | undefined;
+
+  AddAccount: undefined;
+  NewAccount: { type: AccountType };
+  EditAccount: { accountId: string };
+  AccountDetail: { accountId: string };
+  ArrangeAccounts: undefined;
+
+  Transactions:
+    { title?: string; filter?: TransactionFilter; startsSearching?: boolean } | undefined;
+  TransactionDetail: { transactionId: TransactionId };
+  NewTransaction: { accountId?: string } | undefined;
+  EditTransaction: { transactionId: TransactionId };
+  SplitEditor: { transactionId: TransactionId };
+
+  CategoryEditor: { categoryId?: string } | undefined;
+  ArrangeCategories: undefined;
+  Rules: undefined;
+  RuleEditor: { ruleId?: string; condition?: RuleCondition; categoryId?: string } | undefined;
+};
+
+type RouteParameters = LockStackParameters & AppStackParameters;
+
+export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
+  RouteParameters,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParameters {}
+  }
+}
