@@ -4,6 +4,8 @@ import { HNVSD } from '../../src/fints/security/envelope';
 import { parseSegments } from '../../src/fints/syntax/parseSegments';
 import { encodeLatin1 } from '../helpers/scriptedBank';
 
+const EMPTY_RESPONSE = "HNHBK:1:3+000000000000+300+0+1'HIRMG:2:2+3010::Leer'HNHBS:3:1+1'";
+
 /** `filePath` is relative to the directory of the FinTS recordings. */
 export function loadRecording(filePath) {
   const { FIXTURE_DIRECTORY } = process.env;
@@ -36,9 +38,9 @@ function getRequestKey(orders) {
 
 /**
  * Returns a transport that answers each request with the next recorded response to the same job
- * and account, and the pairs of sent and recorded orders.
+ * and account, and the pairs of sent and recorded orders. `unrecordedJobCodes` get an empty result.
  */
-export function createReplayTransport(recording) {
+export function createReplayTransport(recording, unrecordedJobCodes = []) {
   const remainingExchanges = recording.exchanges.map(exchange => ({
     orders: readOrders(encodeLatin1(exchange.request)),
     response: encodeLatin1(exchange.response),
@@ -47,6 +49,9 @@ export function createReplayTransport(recording) {
 
   async function exchangeMessage(message) {
     const sentOrders = readOrders(message);
+    if (unrecordedJobCodes.includes(sentOrders[0].code)) {
+      return encodeLatin1(EMPTY_RESPONSE);
+    }
     const key = getRequestKey(sentOrders);
     const index = remainingExchanges.findIndex(exchange => getRequestKey(exchange.orders) === key);
     if (index < 0) {

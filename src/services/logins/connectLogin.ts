@@ -60,7 +60,7 @@ function buildConnectWork(
   };
 }
 
-function buildLogin({ pin, shouldSavePin, ...details }: LoginRequest): Login {
+export function buildLogin({ pin, shouldSavePin, ...details }: LoginRequest): Login {
   return {
     ...details,
     id: generateId(),
