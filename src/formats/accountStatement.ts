@@ -1,4 +1,5 @@
-import type { CurrencyCode } from '../types/primitives';
+import type { Account } from '../types/account';
+import type { CurrencyCode, DateRange, Timestamp } from '../types/primitives';
 import type { DatedBalance, StatementEntry } from '../types/statement';
 
 /** The account that a statement belongs to, as far as the file names it. */
@@ -14,4 +15,15 @@ export interface AccountStatement {
   openingBalance: DatedBalance | null;
   closingBalance: DatedBalance | null;
   entries: StatementEntry[];
+}
+
+/** What a writer needs. It derives the closing balance, so that a statement always adds up. */
+export interface StatementContent {
+  account: Pick<Account, 'iban' | 'bic' | 'bankCode' | 'number' | 'currency' | 'holderName'>;
+  period: DateRange;
+  /** The balance before the first of `entries`. */
+  openingBalanceMinor: number;
+  /** Oldest first. */
+  entries: readonly StatementEntry[];
+  createdAt: Timestamp;
 }
