@@ -1,0 +1,12 @@
+import type { BankProfile } from '../bankProfiles';
+import { ACCOUNT_JOBS } from './accountJobs';
+import { CARD_JOBS } from './cardJobs';
+import { DEPOT_JOBS } from './depotJobs';
+import type { Job } from './job';
+import { TRANSACTION_JOBS } from './transactionJobs';
+
+const JOBS: Job[] = [...ACCOUNT_JOBS, ...TRANSACTION_JOBS, ...CARD_JOBS, ...DEPOT_JOBS];
+
+export function listJobs(bank: BankProfile): Job[] {
+  return JOBS.filter(job => job.versions[bank.id]);
+}

@@ -1,0 +1,46 @@
+import type { Segment } from '../../../src/fints/syntax/segment';
+import type { Clock } from '../../../src/platform/clock';
+import type { BankId, BankProfile, TanMethodProfile } from '../bankProfiles';
+import type { Ledger } from '../data/ledger';
+import type { TestLogin } from '../testLogins';
+import type { Reply } from './reply';
+
+export interface Challenge {
+  orderReference: string;
+  decision: 'open' | 'approved' | 'declined';
+  pollCount: number;
+  /** Carries out what the challenge protects. */
+  complete(): Promise<Reply> | Reply;
+}
+
+export interface Dialog {
+  id: string;
+  bank: BankProfile;
+  /** `null` in an anonymous dialog. */
+  login: TestLogin | null;
+  /** `null` with the one-step security function 999. */
+  tanMethod: TanMethodProfile | null;
+  lastMessageNumber: number;
+  isAuthenticated: boolean;
+  challenge: Challenge | null;
+  /** The entry offset of each touchdown point that was issued in this dialog. */
+  touchdownOffsets: Map<string, number>;
+}
+
+export interface ExecutedOrder {
+  bankId: BankId;
+  segment: Segment;
+}
+
+export interface BankState {
+  clock: Clock;
+  ledger: Ledger;
+  autoApprovalPollCount: number;
+  dialogs: Map<string, Dialog>;
+  /** By bank code and user ID. */
+  wrongPinCounts: Map<string, number>;
+  authenticatedSystemIds: Set<string>;
+  executedOrders: ExecutedOrder[];
+  /** Returns a new identifier. Like those of real banks, it contains a FinTS delimiter. */
+  createId(prefix: string): string;
+}
