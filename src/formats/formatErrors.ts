@@ -21,7 +21,9 @@ export type FieldName =
   | 'mandateDate'
   | 'mandateId'
   | 'name'
+  | 'purpose'
   | 'quantity'
+  | 'reference'
   | 'scheme'
   | 'sequenceType'
   | 'status';

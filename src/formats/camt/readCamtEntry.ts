@@ -10,10 +10,9 @@ import {
   readMoney,
   readOptionalDate,
   readUnstructuredPurpose,
+  type PartyRole,
 } from '../xml/isoValues';
 import { findNode, findText, getChildren, type XmlNode } from '../xml/xmlNode';
-
-type PartyRole = 'Cdtr' | 'Dbtr';
 
 const ENTRY_STATUSES = new Map<string | undefined, EntryStatus>([
   ['BOOK', 'booked'],

@@ -8,6 +8,9 @@ import {
 import { createFieldError, type SourceLocation } from '../formatErrors';
 import { findText, getChildren, getChildTexts, type XmlNode } from './xmlNode';
 
+/** Creditor or debtor, as element names abbreviate them. */
+export type PartyRole = 'Cdtr' | 'Dbtr';
+
 /** Reads an element such as `<Amt Ccy="EUR">12.50</Amt>`. */
 export function readMoney(node: XmlNode | undefined, location: SourceLocation): Money {
   if (!node) {
