@@ -6,6 +6,7 @@ import { createFieldError, type SourceLocation } from './formatErrors';
 const PLACEHOLDER_REFERENCE_PATTERN = /^(NONREF|NOT ?PROVIDED|0*)$/i;
 const IBAN_PATTERN = /^[A-Z]{2}\d{2}[A-Z0-9]{11,30}$/;
 const MIN_DAYS_IN_MONTH = 28;
+const FIRST_YEAR_OF_1900S = 80;
 
 /** Reads an unsigned decimal without digit grouping, as SWIFT and ISO 20022 write it. */
 export function readUnsignedAmount(
@@ -40,6 +41,10 @@ export function buildClampedDate(year: number, month: number, day: number): IsoD
   }
   const lastDay = day <= MIN_DAYS_IN_MONTH ? day : getDaysInMonth(year, month);
   return buildIsoDate(year, month, Math.min(day, lastDay));
+}
+
+export function expandShortYear(shortYear: number): number {
+  return shortYear + (shortYear < FIRST_YEAR_OF_1900S ? 2000 : 1900);
 }
 
 /** Returns `undefined` for an empty reference and for a placeholder such as `NONREF`. */

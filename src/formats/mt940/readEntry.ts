@@ -1,7 +1,12 @@
 import { negateAmount } from '../../domain/money';
 import type { CurrencyCode, IsoDate, Money } from '../../types/primitives';
 import type { DatedBalance, EntryStatus, StatementEntry } from '../../types/statement';
-import { buildClampedDate, readReference, readUnsignedAmount } from '../fieldValues';
+import {
+  buildClampedDate,
+  expandShortYear,
+  readReference,
+  readUnsignedAmount,
+} from '../fieldValues';
 import { createFieldError } from '../formatErrors';
 import { readDetails } from './readDetails';
 import type { Mt940Field } from './splitStatements';
@@ -9,7 +14,6 @@ import type { Mt940Field } from './splitStatements';
 /** Value date, entry date?, mark, funds code?, amount, transaction type, references. */
 const ENTRY_PATTERN = /^(\d{6})(\d{4}| {4})?(R?[CD])[A-Z]?(\d+(?:[,.]\d*)?) ?[NFS].{3}(.*)$/;
 const BALANCE_PATTERN = /^([CD])(\d{6})([A-Z]{3})(\d+(?:[,.]\d*)?)-?$/;
-const FIRST_YEAR_OF_1900S = 80;
 
 export interface EntryFields {
   statementLine: Mt940Field;
@@ -17,8 +21,7 @@ export interface EntryFields {
 }
 
 function parseShortDate(digits: string): IsoDate | null {
-  const shortYear = Number(digits.slice(0, 2));
-  const year = shortYear + (shortYear < FIRST_YEAR_OF_1900S ? 2000 : 1900);
+  const year = expandShortYear(Number(digits.slice(0, 2)));
   return buildClampedDate(year, Number(digits.slice(2, 4)), Number(digits.slice(4)));
 }
 
