@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../constants/limits';
 import { KontorError } from '../domain/errors';
 
@@ -18,6 +18,12 @@ function getEncodingSample(bytes: Uint8Array): Uint8Array {
   return bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
 }
 
+/** chardet lists UTF-8 only where it fits, but ranks it below Latin-1 if there are few umlauts. */
+function selectEncoding(bytes: Uint8Array): string | undefined {
+  const candidates = analyse(getEncodingSample(bytes)).map(match => match.name);
+  return candidates.includes('UTF-8') ? 'UTF-8' : candidates[0];
+}
+
 export function decodeText(source: TextSource): string {
   if (source.length > MAX_FILE_BYTES) {
     throw new KontorError('platform.fileTooLarge', `source exceeds ${MAX_FILE_BYTES} bytes`, {
@@ -28,7 +34,7 @@ export function decodeText(source: TextSource): string {
     return source;
   }
   try {
-    return legacyHookDecode(source, detect(getEncodingSample(source)) ?? undefined);
+    return legacyHookDecode(source, selectEncoding(source));
   } catch {
     throw new KontorError('formats.encodingUnsupported', 'source has no supported text encoding');
   }

@@ -3,6 +3,8 @@ import { KontorError } from '../domain/errors';
 export type FileFormat = 'mt940' | 'camt' | 'pain' | 'csv';
 
 const SNIFF_LENGTH = 16_384;
+/** A statement's first field at the start, or its first two fields after an envelope. */
+const MT940_PATTERN = /^:2[05]:|:20:.{0,80}[\s@]+:2[15]:/;
 
 /** Recognises a file by its content. Text that is neither XML nor MT940 is taken for a table. */
 export function detectFormat(text: string): FileFormat {
@@ -23,5 +25,5 @@ export function detectFormat(text: string): FileFormat {
   if (isXml || head.startsWith('%PDF') || head.includes('\u0000')) {
     throw new KontorError('formats.unknownFormat', 'input is not MT940, CAMT, pain or CSV');
   }
-  return /(^|@@|\{4:):(20|25):/m.test(head) ? 'mt940' : 'csv';
+  return MT940_PATTERN.test(head) ? 'mt940' : 'csv';
 }

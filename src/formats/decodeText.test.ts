@@ -1,0 +1,20 @@
+import { decodeText } from './decodeText';
+
+const TEXT_WITH_ONE_UMLAUT =
+  'Vielen Dank und die besten Wuensche von der ganzen Familie an den lieben Herrn Müller';
+
+describe('decodeText', () => {
+  it.each(['utf8', 'latin1'])('keeps the only umlaut of a text in %s', encoding => {
+    expect(decodeText(Buffer.from(TEXT_WITH_ONE_UMLAUT, encoding))).toBe(TEXT_WITH_ONE_UMLAUT);
+  });
+
+  it.each(['utf8', 'latin1'])('keeps an umlaut far into a text in %s', encoding => {
+    const text = '05.01.2027;Lidl;-8,40\n'.repeat(2000) + TEXT_WITH_ONE_UMLAUT;
+
+    expect(decodeText(Buffer.from(text, encoding))).toBe(text);
+  });
+
+  it.each(['utf8', 'utf16le'])('removes the byte order mark of %s', encoding => {
+    expect(decodeText(Buffer.from('\ufeff5 €', encoding))).toBe('5 €');
+  });
+});
