@@ -1,8 +1,9 @@
 import { normaliseText } from '../domain/text';
-import { FIELD_TERMINATORS, parseSearchQuery } from '../domain/transactions/searchText';
+import { parseSearchQuery } from '../domain/transactions/searchText';
 import type { SqlValue } from '../platform/databaseDriver';
 import type { CurrencyConversion } from '../types/exchangeRate';
 import type { TransactionFilter } from '../types/transaction';
+import { buildFieldPattern, buildWordPattern } from './searchPatterns';
 
 /** A line is a row of `splits`, or a row of `transactions` that has no splits. */
 export type LineTable = 'transactions' | 'splits';
@@ -23,10 +24,6 @@ export interface FilterSql {
 
 function joinConditions(conditions: string[]): string {
   return conditions.length > 0 ? conditions.join(' AND ') : 'TRUE';
-}
-
-function escapeGlob(text: string): string {
-  return text.replace(/[*?[]/g, '[$&]');
 }
 
 function selectIndex(filter: TransactionFilter): string {
@@ -58,12 +55,12 @@ function listTransactionConditions(
     conditions.push('needs_review');
   }
   if (counterpartyName) {
-    const prefix = escapeGlob(normaliseText(counterpartyName)) + FIELD_TERMINATORS.counterparty;
-    conditions.push(`search_text GLOB ${bindValue(`${prefix}*`)}`);
+    const pattern = buildFieldPattern('counterparty', 'equals', normaliseText(counterpartyName));
+    conditions.push(`search_text GLOB ${bindValue(pattern)}`);
   }
   for (const spellings of parseSearchQuery(searchText)) {
     const alternatives = spellings.map(
-      spelling => `search_text GLOB ${bindValue(`*${escapeGlob(spelling)}*`)}`,
+      spelling => `search_text GLOB ${bindValue(buildWordPattern(spelling))}`,
     );
     conditions.push(`(${alternatives.join(' OR ')})`);
   }

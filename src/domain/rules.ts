@@ -8,6 +8,19 @@ export type RuleMatcher = (searchText: string, amountMinor: number) => Rule | un
 
 type Predicate = (fields: Record<SearchField, string>, amountMinor: number) => boolean;
 
+/** Both bounds are inclusive. */
+type AmountRange = [minimum: number, maximum: number];
+
+export const AMOUNT_DIRECTIONS = ['expense', 'income', 'any'] as const;
+
+/** The value of an amount condition. `amountMinor` is a magnitude. */
+export interface RuleAmount {
+  direction: (typeof AMOUNT_DIRECTIONS)[number];
+  amountMinor: number;
+}
+
+const DIRECTION_SIGNS = { expense: '-', income: '+', any: '' };
+
 export function getRuleOperators(field: RuleField): RuleOperator[] {
   return field === 'amount' ? ['equals', 'greater', 'less'] : ['contains', 'startsWith', 'equals'];
 }
@@ -17,21 +30,29 @@ export function getComparedText({ field, value }: RuleCondition): string {
   return normaliseText(field === 'iban' ? compactIban(value) : value);
 }
 
-/** Returns the inclusive ranges of signed amounts that an amount condition accepts. */
-export function getAmountRanges({ operator, value }: RuleCondition): [number, number][] {
-  const magnitude = Math.abs(Number(value));
-  let [minimum, maximum] = [magnitude, magnitude];
+export function encodeAmountValue({ direction, amountMinor }: RuleAmount): string {
+  return DIRECTION_SIGNS[direction] + amountMinor;
+}
+
+export function decodeAmountValue(value: string): RuleAmount {
+  const direction = AMOUNT_DIRECTIONS.find(candidate => value[0] === DIRECTION_SIGNS[candidate]);
+  return { direction: direction ?? 'any', amountMinor: Math.abs(Number(value)) };
+}
+
+function getMagnitudeRange(operator: RuleOperator, amountMinor: number): AmountRange {
   if (operator === 'greater') {
-    [minimum, maximum] = [magnitude + 1, Number.MAX_SAFE_INTEGER];
-  } else if (operator === 'less') {
-    [minimum, maximum] = [0, magnitude - 1];
+    return [amountMinor + 1, Number.MAX_SAFE_INTEGER];
   }
-  const incomeRange: [number, number] = [minimum, maximum];
-  const expenseRange: [number, number] = [-maximum, -minimum];
-  if (value.startsWith('+')) {
-    return [incomeRange];
-  }
-  return value.startsWith('-') ? [expenseRange] : [incomeRange, expenseRange];
+  return operator === 'less' ? [0, amountMinor - 1] : [amountMinor, amountMinor];
+}
+
+/** Returns the ranges of signed amounts that an amount condition accepts. */
+export function getAmountRanges({ operator, value }: RuleCondition): AmountRange[] {
+  const { direction, amountMinor } = decodeAmountValue(value);
+  const [minimum, maximum] = getMagnitudeRange(operator, amountMinor);
+  const income: AmountRange = [minimum, maximum];
+  const expense: AmountRange = [-maximum, -minimum];
+  return { expense: [expense], income: [income], any: [expense, income] }[direction];
 }
 
 function buildPredicate(condition: RuleCondition): Predicate {

@@ -5,6 +5,17 @@ import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
 import { EditAccountScreen, NewAccountScreen } from '../screens/accounts/AccountEditorScreens';
 import { AddAccountScreen } from '../screens/accounts/AddAccountScreen';
 import { ArrangeAccountsScreen } from '../screens/accounts/ArrangeAccountsScreen';
+import { ArrangeCategoriesScreen } from '../screens/categories/ArrangeCategoriesScreen';
+import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
+import { RuleEditorScreen } from '../screens/rules/RuleEditorScreen';
+import { RulesScreen } from '../screens/rules/RulesScreen';
+import {
+  EditTransactionScreen,
+  NewTransactionScreen,
+} from '../screens/transactions/ManualTransactionScreens';
+import { SplitEditorScreen } from '../screens/transactions/SplitEditorScreen';
+import { TransactionDetailScreen } from '../screens/transactions/TransactionDetailScreen';
+import { TransactionsScreen } from '../screens/transactions/TransactionsScreen';
 import type { AppStackParameters } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
 
@@ -21,6 +32,17 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="EditAccount" component={EditAccountScreen} />
       <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
       <Stack.Screen name="ArrangeAccounts" component={ArrangeAccountsScreen} />
+
+      <Stack.Screen name="Transactions" component={TransactionsScreen} />
+      <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+      <Stack.Screen name="NewTransaction" component={NewTransactionScreen} />
+      <Stack.Screen name="EditTransaction" component={EditTransactionScreen} />
+      <Stack.Screen name="SplitEditor" component={SplitEditorScreen} />
+
+      <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
+      <Stack.Screen name="ArrangeCategories" component={ArrangeCategoriesScreen} />
+      <Stack.Screen name="Rules" component={RulesScreen} />
+      <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
     </Stack.Navigator>
   );
 }

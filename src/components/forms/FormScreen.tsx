@@ -17,7 +17,8 @@ interface Props<Values extends FieldValues, Output> extends PropsWithChildren {
   saveLabel?: string;
   /** Disables saving and says why. */
   disabledReason?: string;
-  actions?: ReactNode;
+  /** Header buttons. `closeForm` goes back without asking, for example after a deletion. */
+  renderActions?: (closeForm: (navigate?: () => void) => void) => ReactNode;
 }
 
 /** A form that validates, saves once and closes, and that asks before discarding input. */
@@ -27,6 +28,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSaved,
   saveLabel,
   disabledReason,
+  renderActions,
   ...screenProps
 }: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +43,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     <Screen
       {...screenProps}
       kind="form"
+      actions={renderActions?.(leaveScreen)}
       footer={
         <>
           {disabledReason !== undefined && (

@@ -11,7 +11,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { lockApp } from '../../store/thunks/vaultThunks';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['common', 'accounts']);
+  const { t } = useTranslation(['common', 'accounts', 'rules']);
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   return (
@@ -28,6 +28,12 @@ export function MoreScreen(): ReactElement {
     >
       <Section title={t('more.organise')}>
         <ListCard>
+          <ListRow
+            icon="wand-sparkles"
+            tint={PALETTE.plum}
+            title={t('rules:title')}
+            onPress={() => navigate('Rules')}
+          />
           <ListRow
             icon="layers"
             tint={PALETTE.violet}

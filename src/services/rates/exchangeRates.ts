@@ -5,7 +5,7 @@ import { findSetting } from '../../database/settingsRepository';
 import { buildConversion } from '../../domain/currencyConversion';
 import type { CurrencyConversion, ExchangeRates } from '../../types/exchangeRate';
 
-const INITIAL_CURRENCY = 'EUR';
+export const INITIAL_CURRENCY = 'EUR';
 
 /** Returns the bundled rates with the user's overrides applied. */
 export async function loadExchangeRates(database: Database): Promise<ExchangeRates> {
