@@ -6,7 +6,7 @@ import { KontorError } from '../domain/errors';
 /** The content of a file or of a FinTS binary element, or text that is already decoded. */
 export type TextSource = Uint8Array | string;
 
-const SAMPLE_BYTE_COUNT = 8192;
+const SAMPLE_BYTE_COUNT = 2048;
 
 /** chardet blocks for seconds on a large file, so it gets the part at the first non-ASCII byte. */
 function getEncodingSample(bytes: Uint8Array): Uint8Array {

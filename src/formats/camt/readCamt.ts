@@ -3,7 +3,7 @@ import { getDecimalCount, negateAmount, roundAmount } from '../../domain/money';
 import type { DatedBalance } from '../../types/statement';
 import type { AccountStatement, StatementAccount } from '../accountStatement';
 import type { TextSource } from '../decodeText';
-import { readCurrency } from '../fieldValues';
+import { readCurrency, readReference } from '../fieldValues';
 import { createFieldError, createWrongFormatError, type SourceLocation } from '../formatErrors';
 import { createSlicedMapper, type ProgressOptions } from '../progress';
 import { readOptionalDate } from '../xml/isoValues';
@@ -45,7 +45,7 @@ function readAccount(statement: XmlNode): StatementAccount {
   return {
     iban,
     bankCode: iban && getGermanBankCode(iban),
-    number: findText(account, 'Id', 'Othr', 'Id') ?? null,
+    number: readReference(findText(account, 'Id', 'Othr', 'Id')) ?? null,
     currency: findText(account, 'Ccy') ?? findText(statement, 'Bal', 'Amt', '@Ccy') ?? null,
   };
 }

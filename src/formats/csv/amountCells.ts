@@ -31,10 +31,15 @@ function listPossibleSeparators(digits: string): DecimalSeparator[] {
   return DECIMAL_SEPARATORS.filter(separator => NOTATION_PATTERNS[separator].test(digits));
 }
 
+/** Returns the code of a currency symbol, and any other `text` unchanged. */
+export function resolveCurrencySymbol(text: string): string {
+  return CURRENCY_SYMBOLS[text] ?? text;
+}
+
 /** Returns the currency that `text` names by code or symbol. */
 export function findCurrency(text: string): CurrencyCode | undefined {
   const mark = CURRENCY_PATTERN.exec(text)?.[0];
-  return mark && (CURRENCY_SYMBOLS[mark] ?? mark);
+  return mark && resolveCurrencySymbol(mark);
 }
 
 /** Returns whether the value of `cell` depends on the decimal separator, as that of `1.000` does. */

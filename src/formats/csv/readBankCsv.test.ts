@@ -85,6 +85,12 @@ describe('readBankCsv', () => {
     ]);
   });
 
+  it('rejects a currency cell that is no currency code', async () => {
+    await expect(
+      readEntries(['Datum;Betrag;Währung', '05.01.2027;1;Dollar']),
+    ).rejects.toMatchObject({ parameters: { field: 'currency', position: 2 } });
+  });
+
   it('marks an undated open row as pending', async () => {
     expect(await readEntries([HEADER, 'offen;A;1'])).toMatchObject([
       { status: 'pending', bookingDate: null },

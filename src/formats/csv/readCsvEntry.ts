@@ -4,7 +4,7 @@ import type { StatementEntry } from '../../types/statement';
 import { collapseWhitespace, readBic, readCurrency, readIban, readReference } from '../fieldValues';
 import { createFieldError, type SourceLocation } from '../formatErrors';
 import { splitSepaPurpose } from '../sepaPurpose';
-import { findCurrency, parseAmountCell } from './amountCells';
+import { findCurrency, parseAmountCell, resolveCurrencySymbol } from './amountCells';
 import type { CsvField } from './csvFields';
 import { getCell, type CsvMapping } from './csvMapping';
 import { parseDateCell } from './dateCells';
@@ -116,7 +116,7 @@ export function readCsvEntry(
   }
   const currencyCell = getValue('currency').toUpperCase();
   const currency = currencyCell
-    ? readCurrency(findCurrency(currencyCell) ?? currencyCell, location)
+    ? readCurrency(resolveCurrencySymbol(currencyCell), location)
     : (findCurrency(getValue('amount') + getValue('debit') + getValue('credit')) ??
       defaultCurrency);
   const amountMinor = readSignedAmount(row, currency);

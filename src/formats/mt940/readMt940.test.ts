@@ -79,6 +79,10 @@ describe('readMt940', () => {
     expect(await readMt940(text.replaceAll('\r\n', lineEnd))).toEqual(await readMt940(text));
   });
 
+  it('separates statements that were joined without a line end', async () => {
+    expect(await readMt940(buildStatement([ENTRY]).repeat(2))).toHaveLength(2);
+  });
+
   it('marks the entries of an interim report as pending', async () => {
     const [{ entries }] = await readMt940([...HEADER, ':34F:USD0,', ENTRY].join('\n'));
 

@@ -1,7 +1,7 @@
 import type { CurrencyCode } from '../../types/primitives';
 import type { AccountStatement, StatementAccount } from '../accountStatement';
 import { decodeText, type TextSource } from '../decodeText';
-import { readCurrency, readIban } from '../fieldValues';
+import { readCurrency, readIban, readReference } from '../fieldValues';
 import { createFieldError, createTruncationError, createWrongFormatError } from '../formatErrors';
 import { createSlicedMapper, type ProgressOptions, type SlicedMapper } from '../progress';
 import { readBalance, readEntry, type EntryFields } from './readEntry';
@@ -21,7 +21,7 @@ function readAccount(text: string, currency: CurrencyCode | null): StatementAcco
   return {
     iban,
     bankCode: parts.length > 1 && /^\d{8}$/.test(parts[0]) ? parts[0] : null,
-    number: iban ? null : accountPart || null,
+    number: iban ? null : (readReference(accountPart) ?? null),
     currency,
   };
 }

@@ -8,7 +8,8 @@ export interface Mt940Field {
   location: SourceLocation;
 }
 
-const TAG_PATTERN = /^(?:-?\}?\{1:.*\{4:|\ufeff)?:(\d\d[A-Z]?|NS):/;
+/** In joined files, a terminator, an envelope or a byte order mark can precede `:20:`. */
+const TAG_PATTERN = /^(?:-?\}?(?:\{.*\{4:)?\ufeff?(?=:20:))?:(\d\d[A-Z]?|NS):/;
 const TAGS_AFTER_DETAILS = new Set(['61', '62F', '62M', '64', '65', '86', '90C', '90D', 'NS']);
 const TERMINATOR_PATTERN = /^-(\s*$|\})/;
 
