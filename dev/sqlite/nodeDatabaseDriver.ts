@@ -11,6 +11,8 @@ async function loadSqlite(): Promise<OpenFile> {
   const nodeRequire = process.getBuiltinModule('module').createRequire(__filename);
   const sqliteModule: typeof import('@evolu/sqlite-wasm') = nodeRequire('@evolu/sqlite-wasm');
   const sqlite = await sqliteModule.default();
+  // A failed statement throws anyway; by default it is also logged.
+  Object.assign(sqlite.config, { warn: () => {} });
   const vfs = installNodeFileSystemVfs(sqlite);
   return filePath => new sqlite.oo1.DB({ filename: filePath, flags: 'c', vfs });
 }

@@ -22,6 +22,19 @@ let databaseCount = 0;
 
 afterAll(() => fs.rmSync(temporaryDirectory, { recursive: true }));
 
+/** Does not wait for the disk on each commit, which would dominate the time of many tests. */
+function createTestDriver(databasePath) {
+  const driver = createNodeDatabaseDriver(databasePath);
+  return {
+    ...driver,
+    async open(key) {
+      const connection = await driver.open(key);
+      await connection.execute('PRAGMA synchronous = OFF');
+      return connection;
+    },
+  };
+}
+
 function rejectBankAccess() {
   return Promise.reject(new Error('this test passed no fintsTransport'));
 }
@@ -43,7 +56,7 @@ export function createTestServices(overrides = {}) {
       supportAddress: 'support@kontor.example',
     },
     crypto: createWebCryptoProvider(webcrypto),
-    databaseDriver: createNodeDatabaseDriver(databasePath),
+    databaseDriver: createTestDriver(databasePath),
     deviceLocale: { getLanguageTag: () => 'en-GB' },
     documentPicker: { pickFile: jest.fn(async () => null) },
     fileStore: createMemoryFileStore(),
