@@ -4,7 +4,7 @@ import type { ApprovalRequest, TanChallenge, TanMethodOption } from './tan';
 export interface SummaryRow {
   label: string;
   value: string;
-  isMonospace?: boolean;
+  isMonospaced?: boolean;
 }
 
 export interface PinEntry {

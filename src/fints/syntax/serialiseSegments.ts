@@ -11,18 +11,18 @@ function removeTrailing<Item>(items: Item[], isEmpty: (item: Item) => boolean): 
   return items.slice(0, length);
 }
 
-/** Returns whether `text` consists of ISO-8859-1 characters, the character set of FinTS. */
-export function isFintsText(text: string): boolean {
-  return !/[\u0100-\uffff]/.test(text);
+/** Throws unless `text` consists of ISO-8859-1 characters, the character set of FinTS. */
+export function assertFintsText(text: string): void {
+  if (/[\u0100-\uffff]/.test(text)) {
+    throw new KontorError('fints.characterUnsupported', 'text is not ISO-8859-1');
+  }
 }
 
 function serialiseMember(member: Member): Uint8Array[] {
   if (typeof member !== 'string') {
     return [latin1fromString(`@${member.length}@`), member];
   }
-  if (!isFintsText(member)) {
-    throw new KontorError('fints.characterUnsupported', 'text member is not ISO-8859-1');
-  }
+  assertFintsText(member);
   return [latin1fromString(member.replace(/[?'+:@]/g, '?$&'))];
 }
 

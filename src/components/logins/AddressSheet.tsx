@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SheetState } from '../common/Sheet';
+import { TextPromptSheet } from '../forms/TextPromptSheet';
+
+interface Props extends SheetState {
+  address: string | null;
+  /** Rejects if no PIN may be sent to the address. */
+  onSave: (address: string) => Promise<unknown>;
+}
+
+export function AddressSheet({ address, ...sheetProps }: Props): ReactElement {
+  const { t } = useTranslation('logins');
+  return (
+    <TextPromptSheet
+      {...sheetProps}
+      title={t(address === null ? 'form.enterAddress' : 'form.changeAddress')}
+      isRequired
+      initialText={address ?? ''}
+      field={{
+        label: t('form.address'),
+        hint: t('form.addressHint'),
+        keyboardType: 'url',
+        autoCapitalize: 'none',
+        autoCorrect: false,
+      }}
+    />
+  );
+}

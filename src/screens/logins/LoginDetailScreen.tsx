@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AccountRow } from '../../components/accounts/AccountRow';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { ListCard } from '../../components/common/Card';
+import { DetailList } from '../../components/common/DetailRow';
+import { Headline } from '../../components/common/Headline';
+import { IconButton } from '../../components/common/IconButton';
+import { IconTile } from '../../components/common/IconTile';
+import { QueryScreen } from '../../components/common/QueryView';
+import { Screen } from '../../components/common/Screen';
+import { Section } from '../../components/common/Section';
+import { AccountSelection } from '../../components/logins/AccountSelection';
+import { LoginNotice } from '../../components/logins/LoginNotice';
+import { LoginSettings } from '../../components/logins/LoginSettings';
+import { LoginStatusBadge } from '../../components/logins/LoginStatusBadge';
+import { useAccountSelection } from '../../hooks/useAccountSelection';
+import { useBankAction, useBankRefresh } from '../../hooks/useBankRefresh';
+import { useConfirmedAction } from '../../hooks/useConfirmation';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAppDispatch } from '../../hooks/useStore';
+import type { LoginSummary } from '../../services/logins/manageLogins';
+import { useListLoginsQuery, useRemoveLoginMutation } from '../../store/api/loginsApi';
+import { addFurtherAccounts } from '../../store/thunks/bankThunks';
+import type { ScreenProps } from '../../types/navigation';
+
+function LoginFacts({ login }: { login: LoginSummary }): ReactElement {
+  const { t } = useTranslation('logins');
+  const { formatDateTime } = useFormatters();
+  const { lastSyncAt } = login;
+  return (
+    <DetailList
+      details={[
+        { label: t('form.userId'), value: login.userId },
+        { label: t('form.customerId'), value: login.customerId },
+        { label: t('detail.bankCode'), value: login.bankCode, isMonospaced: true },
+        {
+          label: t('detail.lastUpdated'),
+          value: lastSyncAt === null ? t('detail.never') : formatDateTime(lastSyncAt),
+        },
+      ]}
+    />
+  );
+}
+
+function RemoveLoginButton({ login }: { login: LoginSummary }): ReactElement {
+  const { t } = useTranslation('logins');
+  const { goBack } = useNavigation();
+  const [removeLogin] = useRemoveLoginMutation();
+  const removal = useConfirmedAction(
+    {
+      title: t('detail.removeTitle', { bankName: login.bankName }),
+      message: t('detail.removeMessage'),
+      confirmLabel: t('detail.removeConfirm'),
+      isDestructive: true,
+    },
+    async () => {
+      await removeLogin(login.id).unwrap();
+      goBack();
+    },
+  );
+  return (
+    <Button
+      variant="destructiveText"
+      icon="trash-2"
+      label={t('detail.remove')}
+      onPress={removal.run}
+    />
+  );
+}
+
+function LoginDetail({ login }: { login: LoginSummary }): ReactElement {
+  const { t } = useTranslation('logins');
+  const { navigate } = useNavigation();
+  const dispatch = useAppDispatch();
+  const refresh = useBankRefresh(login.id);
+  const { request, runWithSelection } = useAccountSelection();
+  const accountAddition = useBankAction(() =>
+    runWithSelection(selectAccounts => dispatch(addFurtherAccounts(login.id, selectAccounts))),
+  );
+
+  if (request) {
+    return <AccountSelection bankName={login.bankName} request={request} />;
+  }
+  return (
+    <Screen
+      title={t('detail.title')}
+      actions={
+        <IconButton
+          icon="refresh-cw"
+          label={t('detail.refresh')}
+          isDisabled={refresh.isRunning || login.status === 'locked' || login.accounts.length === 0}
+          onPress={refresh.run}
+        />
+      }
+    >
+      <Headline>
+        <IconTile icon="landmark" size={56} />
+        <AppText variant="title" isCentred>
+          {login.bankName}
+        </AppText>
+        <View>
+          <LoginStatusBadge status={login.status} />
+        </View>
+      </Headline>
+      <LoginNotice login={login} />
+      <LoginFacts login={login} />
+      <LoginSettings login={login} />
+      <Section title={t('detail.accounts')}>
+        {login.accounts.length > 0 && (
+          <ListCard>
+            {login.accounts.map(account => (
+              <AccountRow
+                key={account.id}
+                account={account}
+                onPress={() => navigate('AccountDetail', { accountId: account.id })}
+              />
+            ))}
+          </ListCard>
+        )}
+        <Button
+          variant="dashed"
+          icon="plus"
+          label={t('detail.addAccounts')}
+          isLoading={accountAddition.isRunning}
+          onPress={accountAddition.run}
+        />
+      </Section>
+      <RemoveLoginButton login={login} />
+    </Screen>
+  );
+}
+
+export function LoginDetailScreen({ route }: ScreenProps<'LoginDetail'>): ReactElement {
+  const { t } = useTranslation('logins');
+  const query = useListLoginsQuery();
+  const login = query.data?.find(candidate => candidate.id === route.params.loginId);
+  return (
+    <QueryScreen title={t('detail.title')} query={{ ...query, data: login }}>
+      {data => <LoginDetail login={data} />}
+    </QueryScreen>
+  );
+}
