@@ -7,6 +7,10 @@ import { AddAccountScreen } from '../screens/accounts/AddAccountScreen';
 import { ArrangeAccountsScreen } from '../screens/accounts/ArrangeAccountsScreen';
 import { ArrangeCategoriesScreen } from '../screens/categories/ArrangeCategoriesScreen';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
+import { BankLoginScreen } from '../screens/logins/BankLoginScreen';
+import { BankSearchScreen } from '../screens/logins/BankSearchScreen';
+import { LoginDetailScreen } from '../screens/logins/LoginDetailScreen';
+import { LoginsScreen } from '../screens/logins/LoginsScreen';
 import { RuleEditorScreen } from '../screens/rules/RuleEditorScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
 import {
@@ -32,6 +36,11 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="EditAccount" component={EditAccountScreen} />
       <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
       <Stack.Screen name="ArrangeAccounts" component={ArrangeAccountsScreen} />
+
+      <Stack.Screen name="BankSearch" component={BankSearchScreen} />
+      <Stack.Screen name="BankLogin" component={BankLoginScreen} />
+      <Stack.Screen name="Logins" component={LoginsScreen} />
+      <Stack.Screen name="LoginDetail" component={LoginDetailScreen} />
 
       <Stack.Screen name="Transactions" component={TransactionsScreen} />
       <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BankPromptSheet } from '../components/tan/BankPromptSheet';
 import { useAutoLock } from '../hooks/useAutoLock';
+import { useAutomaticRefresh } from '../hooks/useBankRefresh';
 import { AppStack } from './AppStack';
 
 /** The screens, and what runs beside them for as long as the app is unlocked. */
 export function UnlockedApp(): ReactElement {
   const recordActivity = useAutoLock();
+  useAutomaticRefresh();
   return (
     <View style={styles.root} onTouchStart={recordActivity}>
       <AppStack />
+      <BankPromptSheet />
     </View>
   );
 }

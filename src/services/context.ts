@@ -1,9 +1,10 @@
 import type { Database } from '../database/database';
 import type { AppServices } from '../platform/appServices';
+import { createBankAccess, type BankAccess } from './logins/bankAccess';
 import { createSession, type Session } from './vault/session';
 
 /** What use cases can reach while the app is locked. Each one picks the members that it needs. */
-export interface AppContext extends AppServices {
+export interface AppContext extends AppServices, BankAccess {
   session: Session;
 }
 
@@ -12,7 +13,7 @@ export interface UnlockedContext extends AppContext {
 }
 
 export function createAppContext(services: AppServices): AppContext {
-  return { ...services, session: createSession() };
+  return { ...services, ...createBankAccess(), session: createSession() };
 }
 
 /** Throws `unlock.locked` while the app is locked. */

@@ -11,8 +11,9 @@ import { baseApi } from './api/baseApi';
 import { lockSlice } from './slices/lockSlice';
 import { networkSlice } from './slices/networkSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
+import { refreshSlice } from './slices/refreshSlice';
 
-const rootReducer = combineSlices(baseApi, lockSlice, networkSlice, preferencesSlice);
+const rootReducer = combineSlices(baseApi, lockSlice, networkSlice, preferencesSlice, refreshSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppContext, UnknownAction>;

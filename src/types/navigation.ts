@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountType } from './account';
+import type { Bank } from './bank';
 import type { RuleCondition } from './rule';
 import type { TransactionFilter, TransactionId } from './transaction';
 
@@ -26,6 +27,11 @@ export type AppStackParameters = {
   EditAccount: { accountId: string };
   AccountDetail: { accountId: string };
   ArrangeAccounts: undefined;
+
+  BankSearch: undefined;
+  BankLogin: { bank: Bank };
+  Logins: undefined;
+  LoginDetail: { loginId: string };
 
   Transactions:
     { title?: string; filter?: TransactionFilter; startsSearching?: boolean } | undefined;

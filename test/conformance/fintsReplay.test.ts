@@ -3,7 +3,6 @@ import { insertLogin } from '../../src/database/loginRepository';
 import { sumAmounts } from '../../src/domain/money';
 import { readResponse } from '../../src/fints/dialog/bankResponse';
 import { applyResponse } from '../../src/fints/dialog/clientState';
-import { createBankAccess } from '../../src/services/logins/bankAccess';
 import { buildLogin, connectFurtherAccounts } from '../../src/services/logins/connectLogin';
 import { createFakeClock } from '../fakes/fakeClock';
 import { encodeLatin1 } from '../helpers/scriptedBank';
@@ -40,7 +39,6 @@ async function replayRecording(recording, options) {
   const { today, unrecordedJobCodes, tanSelection, hiddenAnnouncementCode } = options;
   const { transport, requestPairs } = createReplayTransport(recording, unrecordedJobCodes);
   const context = await createTestContext({
-    ...createBankAccess(),
     fintsTransport: transport,
     clock: createFakeClock(`${today}T12:00:00`),
   });

@@ -11,8 +11,8 @@ import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 
 export function AccountActions({ account }: { account: Account }): ReactElement {
-  const { id: accountId, iban, isArchived } = account;
-  const { t } = useTranslation(['accounts', 'common']);
+  const { id: accountId, iban, isArchived, loginId } = account;
+  const { t } = useTranslation(['accounts', 'common', 'logins']);
   const { navigate } = useNavigation();
   const { clipboard } = useAppContext();
   const [editAccount] = useEditAccountMutation();
@@ -46,6 +46,14 @@ export function AccountActions({ account }: { account: Account }): ReactElement 
           title={t('detail.copyIban')}
           trailing={null}
           onPress={() => copyIban(iban)}
+        />
+      )}
+      {loginId !== null && (
+        <ListRow
+          icon="key-round"
+          tint={PALETTE.amber}
+          title={t('logins:detail.title')}
+          onPress={() => navigate('LoginDetail', { loginId }, { pop: true })}
         />
       )}
       <ListRow

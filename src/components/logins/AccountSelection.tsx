@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { AccountSelectionRequest } from '../../hooks/useAccountSelection';
 import type { DiscoveredAccount } from '../../services/logins/discoverAccounts';
 import { useListGroupsQuery } from '../../store/api/groupsApi';
+import type { AccountType } from '../../types/account';
 import { ACCOUNT_TILES } from '../accounts/accountAppearance';
+import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -14,6 +15,14 @@ import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { GroupField } from '../groups/GroupField';
 import { Icon } from '../icons/Icon';
+
+/** Each section proposes the account group at its own index. */
+const SECTIONS = ['everyday', 'longTerm'] as const;
+const EVERYDAY_TYPES: AccountType[] = ['current', 'creditCard'];
+
+function getSectionIndex(account: DiscoveredAccount): number {
+  return SECTIONS.indexOf(EVERYDAY_TYPES.includes(account.type) ? 'everyday' : 'longTerm');
+}
 
 interface OptionProps {
   account: DiscoveredAccount;
@@ -60,14 +69,44 @@ export function AccountSelection({ bankName, request }: Props): ReactElement {
   const newAccounts = accounts.filter(account => !account.isConnected);
   const [selection, setSelection] = useState(newAccounts);
   const { data: groups = [] } = useListGroupsQuery('account');
-  const [chosenGroupId, setChosenGroupId] = useState<string | null>();
-  const groupId = chosenGroupId === undefined ? (groups[0]?.id ?? null) : chosenGroupId;
+  const [chosenGroupIds, setChosenGroupIds] = useState<Record<number, string | null>>({});
+
+  function getGroupId(sectionIndex: number): string | null {
+    return sectionIndex in chosenGroupIds
+      ? chosenGroupIds[sectionIndex]
+      : (groups[sectionIndex]?.id ?? null);
+  }
 
   function toggleAccount(toggled: DiscoveredAccount): void {
     setSelection(
       newAccounts.filter(account => selection.includes(account) !== (account === toggled)),
     );
   }
+
+  const sections = SECTIONS.map((section, sectionIndex) => {
+    const members = accounts.filter(account => getSectionIndex(account) === sectionIndex);
+    return members.length === 0 ? null : (
+      <Section key={section} title={t(`selection.${section}`)}>
+        <ListCard>
+          {members.map((account, index) => (
+            <AccountOption
+              key={index}
+              account={account}
+              isSelected={selection.includes(account)}
+              onToggle={() => toggleAccount(account)}
+            />
+          ))}
+        </ListCard>
+        {members.some(account => account.storedAccountId === null) && (
+          <GroupField
+            kind="account"
+            value={getGroupId(sectionIndex)}
+            onChange={groupId => setChosenGroupIds({ ...chosenGroupIds, [sectionIndex]: groupId })}
+          />
+        )}
+      </Section>
+    );
+  });
 
   const footer =
     newAccounts.length === 0 ? (
@@ -76,7 +115,14 @@ export function AccountSelection({ bankName, request }: Props): ReactElement {
       <Button
         label={t('selection.add', { count: selection.length })}
         isDisabled={selection.length === 0}
-        onPress={() => request.submit(selection.map(account => ({ ...account, groupId })))}
+        onPress={() =>
+          request.submit(
+            selection.map(account => ({
+              ...account,
+              groupId: getGroupId(getSectionIndex(account)),
+            })),
+          )
+        }
       />
     );
 
@@ -90,23 +136,12 @@ export function AccountSelection({ bankName, request }: Props): ReactElement {
         />
       ) : (
         <>
-          <Section title={t('selection.found', { count: accounts.length, bankName })}>
-            <ListCard>
-              {accounts.map((account, index) => (
-                <AccountOption
-                  key={index}
-                  account={account}
-                  isSelected={selection.includes(account)}
-                  onToggle={() => toggleAccount(account)}
-                />
-              ))}
-            </ListCard>
-          </Section>
-          {newAccounts.length === 0 ? (
-            <Banner tone="info" title={t('selection.allAdded')} />
-          ) : (
-            <GroupField kind="account" value={groupId} onChange={setChosenGroupId} />
-          )}
+          <AppText colour="textSecondary" isCentred>
+            {newAccounts.length === 0
+              ? t('selection.allAdded')
+              : t('selection.found', { count: accounts.length, bankName })}
+          </AppText>
+          {sections}
         </>
       )}
     </Screen>

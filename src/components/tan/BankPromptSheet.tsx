@@ -30,11 +30,20 @@ export function BankPromptSheet(): ReactElement {
   const { t } = useTranslation(['logins', 'common']);
   const { promptQueue } = useAppContext();
   const prompts = useSyncExternalStore(promptQueue.subscribe, promptQueue.getPrompts);
-  // An answered prompt stays on the sheet during the closing animation.
+  // While the sheet closes it keeps the answered prompt, and a new one waits until it reopens.
   const [shownPrompt, setShownPrompt] = useState<BankPrompt | null>(null);
-  if (prompts.length > 0 && prompts[0] !== shownPrompt) {
-    setShownPrompt(prompts[0]);
+  const [isClosing, setIsClosing] = useState(false);
+  const nextPrompt = prompts.length > 0 ? prompts[0] : null;
+  if (!isClosing && nextPrompt !== shownPrompt) {
+    setShownPrompt(nextPrompt ?? shownPrompt);
+    setIsClosing(nextPrompt === null);
   }
+
+  function finishClosing(): void {
+    setShownPrompt(null);
+    setIsClosing(false);
+  }
+
   const cancelPrompt = (): void => shownPrompt?.cancel();
 
   useEffect(() => () => promptQueue.cancelAll(), [promptQueue]);
@@ -43,9 +52,9 @@ export function BankPromptSheet(): ReactElement {
     <Sheet
       isAtRoot
       isDismissible={false}
-      isVisible={prompts.length > 0}
+      isVisible={shownPrompt !== null && !isClosing}
       onClose={cancelPrompt}
-      onHidden={() => setShownPrompt(null)}
+      onHidden={finishClosing}
       footer={
         <>
           <Button

@@ -60,7 +60,7 @@ async function fetchSepaAccounts(dialog: Dialog): Promise<AccountReference[]> {
     const results = await dialog.runReadJob(HKSPA, {}, HISPA);
     return results.flatMap(result => result.accounts).map(entry => entry.account);
   } catch (error) {
-    if (hasErrorCode(error, 'fints.orderRejected')) {
+    if (hasErrorCode(error, 'fints.orderRejected') && dialog.isOpen()) {
       return [];
     }
     throw error;

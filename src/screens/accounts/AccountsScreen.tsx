@@ -12,8 +12,11 @@ import { IconButton } from '../../components/common/IconButton';
 import { QueryScreen } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { SkeletonList } from '../../components/common/Skeleton';
+import { RefreshResults } from '../../components/logins/RefreshResults';
+import { RefreshTrigger } from '../../components/logins/RefreshTrigger';
 import { getLastUpdate, selectActiveAccounts } from '../../domain/accounts';
 import { buildGroupSections } from '../../domain/groups';
+import { useBankRefreshControl } from '../../hooks/useBankRefreshControl';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../hooks/useStore';
 import { useListAccountsQuery } from '../../store/api/accountsApi';
 import { useListGroupsQuery } from '../../store/api/groupsApi';
@@ -55,16 +58,26 @@ function Overview({ accounts, groups, conversion }: OverviewProps): ReactElement
   const { t } = useTranslation('accounts');
   const { navigate } = useNavigation();
   const isOnline = useIsOnline();
+  const refreshControl = useBankRefreshControl();
   const activeAccounts = selectActiveAccounts(accounts);
   const updatedAt = getLastUpdate(activeAccounts);
   return (
     <Screen
       kind="tab"
       title={t('title')}
-      subtitle={isOnline && updatedAt !== null && <UpdatedCaption updatedAt={updatedAt} />}
+      subtitle={
+        isOnline &&
+        updatedAt !== null && (
+          <RefreshTrigger>
+            <UpdatedCaption updatedAt={updatedAt} />
+          </RefreshTrigger>
+        )
+      }
       actions={<HeaderActions />}
+      refreshControl={refreshControl}
     >
       {!isOnline && <OfflineBanner updatedAt={updatedAt} />}
+      <RefreshResults />
       <NetTotalCard accounts={activeAccounts} conversion={conversion} />
       <QuickActions />
       {buildGroupSections(groups, activeAccounts).map(section => (

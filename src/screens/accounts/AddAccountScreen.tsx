@@ -10,9 +10,19 @@ import type { ScreenProps } from '../../types/navigation';
 const MANUAL_TYPES = ['cash', 'paypal', 'offline'] as const;
 
 export function AddAccountScreen({ navigation }: ScreenProps<'AddAccount'>): ReactElement {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'logins']);
   return (
     <Screen title={t('add.title')}>
+      <Section title={t('logins:list.section')}>
+        <ListCard>
+          <ListRow
+            icon="landmark"
+            title={t('logins:list.add')}
+            subtitle={t('logins:list.addHint')}
+            onPress={() => navigation.navigate('BankSearch')}
+          />
+        </ListCard>
+      </Section>
       <Section title={t('add.byHand')}>
         <ListCard>
           {MANUAL_TYPES.map(type => (

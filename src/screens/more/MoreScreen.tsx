@@ -11,7 +11,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { lockApp } from '../../store/thunks/vaultThunks';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['common', 'accounts', 'rules']);
+  const { t } = useTranslation(['common', 'accounts', 'logins', 'rules']);
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   return (
@@ -33,6 +33,11 @@ export function MoreScreen(): ReactElement {
             tint={PALETTE.plum}
             title={t('rules:title')}
             onPress={() => navigate('Rules')}
+          />
+          <ListRow
+            icon="landmark"
+            title={t('logins:list.title')}
+            onPress={() => navigate('Logins')}
           />
           <ListRow
             icon="layers"
