@@ -2,7 +2,7 @@ import { createInstance, type TFunction } from 'i18next';
 import type { Browser, Page } from 'playwright-core';
 import { GERMAN_RESOURCES } from '../../src/i18n/locales/de';
 import { ENGLISH_RESOURCES } from '../../src/i18n/locales/en';
-import { FUNCTIONS_PATH } from '../devEnvironment';
+import { FILLED_PARAMETER, FUNCTIONS_PATH } from '../devEnvironment';
 
 const STARTUP_TIMEOUT_MS = 120_000;
 const ACTION_TIMEOUT_MS = 20_000;
@@ -63,7 +63,7 @@ export async function openAppPage(
   const startupFailure = new Promise((_resolve, reject) => page.once('pageerror', reject));
   await Promise.race([
     startupFailure,
-    loadApp(page, new URL(isFilled ? '/?filled' : '/', previewUrl)),
+    loadApp(page, new URL(isFilled ? `/?${FILLED_PARAMETER}` : '/', previewUrl)),
   ]);
 
   const i18n = createInstance();

@@ -1,6 +1,9 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
+import { hasVault } from '../../src/services/vault/vaultKey';
+import { FILLED_PARAMETER } from '../devEnvironment';
+import { createSampleVault } from '../sampleVault';
 import { previewComponents } from './components/previewComponents';
 import { loadPreviewServices } from './services/previewServices';
 
@@ -17,9 +20,15 @@ function acquireDatabaseLock(): Promise<void> {
 async function startPreview(): Promise<void> {
   document.body.dataset.status = 'Kontor is open in another tab. Close that tab to continue here.';
   await acquireDatabaseLock();
+
+  const isFilled = new URLSearchParams(window.location.search).has(FILLED_PARAMETER);
+  const services = await loadPreviewServices(isFilled);
+  if (isFilled && !(await hasVault(services))) {
+    document.body.dataset.status = 'Fetching sample data from the fake banks…';
+    await createSampleVault(services);
+  }
   delete document.body.dataset.status;
 
-  const services = await loadPreviewServices();
   // On a phone the fonts are available before the first layout.
   await Promise.all(Array.from(document.fonts, font => font.load()));
 

@@ -1,8 +1,16 @@
 const { mergeConfig } = require('@react-native/metro-config');
 const phoneConfig = require('../../metro.config');
 
+/** Large directories that no browser bundle imports. Watching them delays the start. */
+const UNUSED_DIRECTORIES = [
+  /node_modules\/(@?firebase|@fawazahmed0|@?jest[^/]*|@testing-library|@types|@typescript-eslint|eslint[^/]*|pdf-lib)(\/|$)/,
+  /node_modules\/(@[^/]+\/)?[^/]+\/(android|apple|cpp|ios|windows|Common|React|ReactAndroid|ReactCommon)(\/|$)/,
+  /\.(d\.ts|map)$/,
+];
+
 module.exports = mergeConfig(phoneConfig, {
   resolver: {
+    blockList: [...phoneConfig.resolver.blockList, ...UNUSED_DIRECTORIES],
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
     unstable_conditionNames: ['browser'],

@@ -6,8 +6,14 @@ import { startLoopbackServer, type LoopbackServer } from './loopbackServer';
 import { resolveProjectPath } from './projectPaths';
 
 const PREFERRED_PORT = 8090;
+const PREFERRED_FILLED_PORT = 8092;
 const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web&dev=true';
 const PROGRESS_STEP_MODULE_COUNT = 500;
+
+export interface PreviewServer extends LoopbackServer {
+  /** The same preview on a second port, which gives the sample data its own browser storage. */
+  filledOrigin: string;
+}
 
 /** SQLite's ES module locates its wasm file with `import.meta`, which Metro does not support. */
 async function bundleDatabaseWorker(): Promise<string> {
@@ -35,7 +41,7 @@ function createProgressReporter(): { update(event: object): void } {
   };
 }
 
-export async function startPreviewServer(backendGateway: Express): Promise<LoopbackServer> {
+export async function startPreviewServer(backendGateway: Express): Promise<PreviewServer> {
   const workerSource = await bundleDatabaseWorker();
   const metroConfig = await loadConfig({
     config: resolveProjectPath('dev/preview/metro.config.js'),
@@ -56,10 +62,12 @@ export async function startPreviewServer(backendGateway: Express): Promise<Loopb
   app.use(metro.middleware);
 
   const server = await startLoopbackServer(app, PREFERRED_PORT);
+  const filledServer = await startLoopbackServer(app, PREFERRED_FILLED_PORT);
   return {
     origin: server.origin,
+    filledOrigin: filledServer.origin,
     async stop() {
-      await Promise.all([server.stop(), metro.end()]);
+      await Promise.all([server.stop(), filledServer.stop(), metro.end()]);
     },
   };
 }

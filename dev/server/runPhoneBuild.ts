@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { startBackend } from './backend';
 import { startLoopbackServer } from './loopbackServer';
 import { runUntilInterrupted } from './runUntilInterrupted';
+import { formatTestLogins } from './testLoginTable';
 
 const PREFERRED_METRO_PORT = 8081;
 
@@ -51,5 +52,5 @@ runUntilInterrupted(async trackServer => {
   if (exitCode !== 0) {
     throw new Error(`react-native run-${platform} exited with code ${exitCode}`);
   }
-  console.log('\nPress Ctrl-C to stop.');
+  console.log(`\n${formatTestLogins()}\n\nPress Ctrl-C to stop.`);
 });

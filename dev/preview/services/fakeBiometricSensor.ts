@@ -28,13 +28,19 @@ function showPrompt({ title, cancelLabel }: BiometricPrompt): Promise<boolean> {
 
 export const fakeBiometrics: Biometrics = { getBiometryType: async () => 'faceId' };
 
-export const fakeKeystore: Keystore = {
-  hasKey: async () => localStorage.getItem(STORAGE_KEY) !== null,
-  saveKey: async key => localStorage.setItem(STORAGE_KEY, toHex(key)),
-  removeKey: async () => localStorage.removeItem(STORAGE_KEY),
+/** If `skipsFirstPrompt` is set, the first request for the key succeeds without a prompt. */
+export function createFakeKeystore(skipsFirstPrompt: boolean): Keystore {
+  let isPromptSkipped = skipsFirstPrompt;
+  return {
+    hasKey: async () => localStorage.getItem(STORAGE_KEY) !== null,
+    saveKey: async key => localStorage.setItem(STORAGE_KEY, toHex(key)),
+    removeKey: async () => localStorage.removeItem(STORAGE_KEY),
 
-  async loadKey(prompt) {
-    const hexKey = localStorage.getItem(STORAGE_KEY);
-    return hexKey && (await showPrompt(prompt)) ? fromHex(hexKey) : null;
-  },
-};
+    async loadKey(prompt) {
+      const hexKey = localStorage.getItem(STORAGE_KEY);
+      const isMatch = isPromptSkipped || (await showPrompt(prompt));
+      isPromptSkipped = false;
+      return hexKey && isMatch ? fromHex(hexKey) : null;
+    },
+  };
+}

@@ -7,10 +7,10 @@ import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFileStore } from './browserFileStore';
 import { browserNetworkStatus } from './browserNetworkStatus';
 import { browserSharing } from './browserSharing';
-import { fakeBiometrics, fakeKeystore } from './fakeBiometricSensor';
+import { createFakeKeystore, fakeBiometrics } from './fakeBiometricSensor';
 import { createWorkerDatabaseDriver } from './workerDatabaseDriver';
 
-export async function loadPreviewServices(): Promise<AppServices> {
+export async function loadPreviewServices(opensUnlocked: boolean): Promise<AppServices> {
   return {
     biometrics: fakeBiometrics,
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
@@ -20,7 +20,7 @@ export async function loadPreviewServices(): Promise<AppServices> {
     deviceLocale: { getLanguageTag: () => navigator.language },
     documentPicker: browserDocumentPicker,
     fileStore: browserFileStore,
-    keystore: fakeKeystore,
+    keystore: createFakeKeystore(opensUnlocked),
     keyValueStore: AsyncStorage,
     networkStatus: browserNetworkStatus,
     sharing: browserSharing,
