@@ -69,6 +69,12 @@ describe('readMt940', () => {
     expect(entry.purpose).toBe('2027-01-04T16:20:37 Karte');
   });
 
+  it('ignores spaces after a full line', async () => {
+    const fullLine = ':86:116?20'.padEnd(65, 'x');
+
+    expect((await readEntry(ENTRY, `${fullLine}  `, 'y')).purpose).toMatch(/xy$/);
+  });
+
   it('reads the reason of a returned direct debit', async () => {
     expect((await readEntry(ENTRY, ':86:109?00RUECKLASTSCHRIFT?34906')).returnReason).toBe('AM04');
   });

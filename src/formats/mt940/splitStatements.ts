@@ -1,6 +1,7 @@
 import { createTimeSlicer } from '../../utils/scheduling';
 import { createFieldError, type SourceLocation } from '../formatErrors';
 import { splitSwiftLines } from '../swift/swiftLines';
+import { LINE_LENGTH } from './readDetails';
 
 export interface Mt940Field {
   tag: string;
@@ -12,6 +13,12 @@ export interface Mt940Field {
 const TAG_PATTERN = /^(?:-?\}?(?:\{.*\{4:)?\ufeff?(?=:20:))?:(\d\d[A-Z]?|NS):/;
 const TAGS_AFTER_DETAILS = new Set(['61', '62F', '62M', '64', '65', '86', '90C', '90D', 'NS']);
 const TERMINATOR_PATTERN = /^-(\s*$|\})/;
+
+/** Spaces within the line length can be part of a wrapped text; those beyond it are padding. */
+function removePadding(line: string): string {
+  const isPadded = line.length > LINE_LENGTH && line.trimEnd().length <= LINE_LENGTH;
+  return isPadded ? line.slice(0, LINE_LENGTH) : line;
+}
 
 /** A wrapped time of day such as `:20:37` looks like a tag at the start of a line in `:86:`. */
 function isTagAfterDetails(tag: string, nextLine: string | undefined): boolean {
@@ -25,7 +32,7 @@ export async function splitStatements(text: string): Promise<Mt940Field[][]> {
   const statements: Mt940Field[][] = [];
   let field: Mt940Field | undefined;
   for (let index = 0; index < lines.length; index++) {
-    const line = lines[index];
+    const line = removePadding(lines[index]);
     const match = TAG_PATTERN.exec(line);
     if (match && (field?.tag !== '86' || isTagAfterDetails(match[1], lines[index + 1]))) {
       const location: SourceLocation = { unit: 'line', position: index + 1 };
