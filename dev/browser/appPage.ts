@@ -3,6 +3,7 @@ import type { Browser, Page } from 'playwright-core';
 import { GERMAN_RESOURCES } from '../../src/i18n/locales/de';
 import { ENGLISH_RESOURCES } from '../../src/i18n/locales/en';
 import { FILLED_PARAMETER, FUNCTIONS_PATH } from '../devEnvironment';
+import { createUserActions, type UserActions } from './userActions';
 
 const STARTUP_TIMEOUT_MS = 120_000;
 const ACTION_TIMEOUT_MS = 20_000;
@@ -18,7 +19,7 @@ export interface AppPageOptions {
   width?: number;
 }
 
-export interface AppPage {
+export interface AppPage extends UserActions {
   page: Page;
   /** Translates into the page's language, as in `t('accounts:title')`. */
   t: TFunction<['common', ...Namespace[]]>;
@@ -73,5 +74,5 @@ export async function openAppPage(
     resources: { de: GERMAN_RESOURCES, en: ENGLISH_RESOURCES },
     interpolation: { escapeValue: false },
   });
-  return { page, t: i18n.t, consoleErrors };
+  return { page, t: i18n.t, consoleErrors, ...createUserActions(page) };
 }

@@ -5,6 +5,7 @@ import { hasVault } from '../../src/services/vault/vaultKey';
 import { FILLED_PARAMETER } from '../devEnvironment';
 import { createSampleVault } from '../sampleVault';
 import { previewComponents } from './components/previewComponents';
+import { installBackKey } from './backKey';
 import { loadPreviewServices } from './services/previewServices';
 
 /** Resolves once no other tab has the database open. The lock is held until this tab closes. */
@@ -32,6 +33,7 @@ async function startPreview(): Promise<void> {
   // On a phone the fonts are available before the first layout.
   await Promise.all(Array.from(document.fonts, font => font.load()));
 
+  installBackKey();
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),

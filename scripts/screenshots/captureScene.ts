@@ -41,10 +41,11 @@ export async function captureScene(
   scene: FeatureScene,
   variant: Variant,
 ): Promise<SceneResult> {
-  const { page, t, consoleErrors } = await openAppPage(browser, previewUrl, {
+  const app = await openAppPage(browser, previewUrl, {
     ...variant,
     isFilled: scene.isFilled,
   });
+  const { page, consoleErrors } = app;
   const imagePaths: string[] = [];
 
   async function captureScreen(screenName: string): Promise<void> {
@@ -56,7 +57,7 @@ export async function captureScene(
   }
 
   try {
-    await scene.run({ page, t, captureScreen });
+    await scene.run({ ...app, captureScreen });
     return { imagePaths, errors: consoleErrors };
   } catch (error) {
     await captureScreen(`${scene.name}-FAILED`);

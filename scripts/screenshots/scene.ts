@@ -1,6 +1,6 @@
 import type { AppPage } from '../../dev/browser/appPage';
 
-export interface SceneContext extends Pick<AppPage, 'page' | 't'> {
+export interface SceneContext extends AppPage {
   /** Waits until the screen is still and saves it as `<feature>-<screenName>`. */
   captureScreen(screenName: string): Promise<void>;
 }

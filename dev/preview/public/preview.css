@@ -140,3 +140,8 @@ body[data-status]::after {
   text-align: center;
   font: 15px/22px 'Figtree-Regular';
 }
+
+/* Unlike the phones, react-native-web ignores `thumbColor` while a Switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}
