@@ -1,5 +1,6 @@
 import type { CurrencyConversion, ExchangeRates } from '../types/exchangeRate';
 import type { CurrencyCode, Money } from '../types/primitives';
+import { KontorError } from './errors';
 import { getDecimalCount, roundAmount } from './money';
 
 export interface ConvertedTotal extends Money {
@@ -39,4 +40,13 @@ export function sumConverted(
     currency: conversion.targetCurrency,
     unconvertedCount: converted.filter(amountMinor => amountMinor === null).length,
   };
+}
+
+/** Reads a typed exchange rate. It has many decimals, so a separator is never a digit group. */
+export function parseRateInput(text: string): number {
+  const rate = /^\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : 0;
+  if (rate === 0) {
+    throw new KontorError('settings.rateInvalid', 'text is not a positive decimal number');
+  }
+  return rate;
 }

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import Toast from 'react-native-toast-message';
 import { hasErrorCode } from '../domain/errors';
 import { useErrorMessage } from './useErrorMessage';
+import { useAppContext } from './usePlatform';
 
 const ERROR_TOAST_MS = 7000;
 
@@ -24,6 +25,7 @@ export function useAction<Arguments extends unknown[]>(
   work: (...args: Arguments) => Promise<unknown>,
   showError: (message: string, error: unknown) => void = showErrorToast,
 ): Action<Arguments> {
+  const { log } = useAppContext();
   const getErrorMessage = useErrorMessage();
   const [isRunning, setIsRunning] = useState(false);
   // Two taps can arrive before the next render, which state alone would not notice.
@@ -39,6 +41,7 @@ export function useAction<Arguments extends unknown[]>(
       await work(...args);
     } catch (error) {
       if (!hasErrorCode(error, 'common.cancelled')) {
+        log.recordError('action', error);
         showError(getErrorMessage(error), error);
       }
     } finally {

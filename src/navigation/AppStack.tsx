@@ -13,6 +13,12 @@ import { LoginDetailScreen } from '../screens/logins/LoginDetailScreen';
 import { LoginsScreen } from '../screens/logins/LoginsScreen';
 import { RuleEditorScreen } from '../screens/rules/RuleEditorScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { ExchangeRatesScreen } from '../screens/settings/ExchangeRatesScreen';
+import { LicencesScreen } from '../screens/settings/LicencesScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { ReportProblemScreen } from '../screens/settings/ReportProblemScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import {
   EditTransactionScreen,
   NewTransactionScreen,
@@ -52,6 +58,13 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="ArrangeCategories" component={ArrangeCategoriesScreen} />
       <Stack.Screen name="Rules" component={RulesScreen} />
       <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="ExchangeRates" component={ExchangeRatesScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,10 +1,12 @@
 import type { Database } from '../database/database';
+import { createDiagnosticLog, type DiagnosticLog } from '../domain/diagnosticLog';
 import type { AppServices } from '../platform/appServices';
 import { createBankAccess, type BankAccess } from './logins/bankAccess';
 import { createSession, type Session } from './vault/session';
 
 /** What use cases can reach while the app is locked. Each one picks the members that it needs. */
 export interface AppContext extends AppServices, BankAccess {
+  log: DiagnosticLog;
   session: Session;
 }
 
@@ -13,7 +15,12 @@ export interface UnlockedContext extends AppContext {
 }
 
 export function createAppContext(services: AppServices): AppContext {
-  return { ...services, ...createBankAccess(), session: createSession() };
+  return {
+    ...services,
+    ...createBankAccess(),
+    log: createDiagnosticLog(services.clock.getTimestamp),
+    session: createSession(),
+  };
 }
 
 /** Throws `unlock.locked` while the app is locked. */

@@ -22,6 +22,13 @@ export type TabParameters = {
 export type AppStackParameters = {
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
 
+  Settings: undefined;
+  ChangePassword: undefined;
+  ExchangeRates: undefined;
+  Privacy: undefined;
+  ReportProblem: undefined;
+  Licences: undefined;
+
   AddAccount: undefined;
   NewAccount: { type: AccountType };
   EditAccount: { accountId: string };

@@ -8,7 +8,7 @@ import type { ControlProps } from './bindField';
 import { PickerField } from './PickerField';
 import { SearchField } from './SearchField';
 
-const COMMON_CURRENCIES = [
+export const COMMON_CURRENCIES = [
   'EUR',
   'USD',
   'CHF',

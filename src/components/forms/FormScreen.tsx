@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
+import { describeError, type ErrorCode } from '../../domain/errors';
+import { showErrorToast, useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -14,6 +15,8 @@ interface Props<Values extends FieldValues, Output> extends PropsWithChildren {
   onSave: (output: Output) => Promise<unknown>;
   /** Replaces going back after a save. */
   onSaved?: () => void;
+  /** The fields beside which failures of `onSave` are shown, instead of as a notice. */
+  errorFields?: Partial<Record<ErrorCode, FieldPath<Values>>>;
   saveLabel?: string;
   /** Disables saving and says why. */
   disabledReason?: string;
@@ -26,6 +29,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   onSave,
   onSaved,
+  errorFields,
   saveLabel,
   disabledReason,
   renderActions,
@@ -33,11 +37,23 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
-  const save = useAction(() =>
-    form.handleSubmit(async output => {
-      await onSave(output);
-      leaveScreen(onSaved);
-    })(),
+
+  function showError(message: string, error: unknown): void {
+    const name = errorFields?.[describeError(error).code];
+    if (name) {
+      form.setError(name, { message }, { shouldFocus: true });
+    } else {
+      showErrorToast(message);
+    }
+  }
+
+  const save = useAction(
+    () =>
+      form.handleSubmit(async output => {
+        await onSave(output);
+        leaveScreen(onSaved);
+      })(),
+    showError,
   );
   return (
     <Screen

@@ -11,7 +11,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { lockApp } from '../../store/thunks/vaultThunks';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['common', 'accounts', 'logins', 'rules']);
+  const { t } = useTranslation(['common', 'accounts', 'logins', 'rules', 'settings']);
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   return (
@@ -44,6 +44,16 @@ export function MoreScreen(): ReactElement {
             tint={PALETTE.violet}
             title={t('accounts:arrange.title')}
             onPress={() => navigate('ArrangeAccounts')}
+          />
+        </ListCard>
+      </Section>
+      <Section title="Kontor">
+        <ListCard>
+          <ListRow
+            icon="settings"
+            tint={PALETTE.grey}
+            title={t('settings:title')}
+            onPress={() => navigate('Settings')}
           />
         </ListCard>
       </Section>

@@ -9,6 +9,7 @@ import { MenuButton } from '../../components/common/MenuSheet';
 import { Screen, type ScreenLayoutProps } from '../../components/common/Screen';
 import { TransactionList } from '../../components/transactions/TransactionList';
 import { useTransactionActions } from '../../components/transactions/useTransactionActions';
+import { useBankRefreshControl } from '../../hooks/useBankRefreshControl';
 import { useListAccountsQuery } from '../../store/api/accountsApi';
 import type { Account } from '../../types/account';
 import type { ScreenProps } from '../../types/navigation';
@@ -71,6 +72,8 @@ export function TransactionsScreen({ route }: ScreenProps<'Transactions'>): Reac
       ? accounts?.find(({ id }) => filter.accountIds?.includes(id))
       : undefined;
 
+  const refreshControl = useBankRefreshControl(account?.loginId ?? undefined);
+
   const layout: ScreenLayoutProps = selectedIds
     ? {
         kind: 'form',
@@ -105,6 +108,7 @@ export function TransactionsScreen({ route }: ScreenProps<'Transactions'>): Reac
         emptyState={<NoTransactions account={account} />}
         selectedIds={selectedIds}
         onRowAction={runRowAction}
+        refreshControl={account?.loginId === null ? undefined : refreshControl}
       />
       {categoryPicker}
     </Screen>

@@ -17,13 +17,15 @@ export const baseApi = createApi({
  */
 export function createQueryFn<Data, Argument>(
   runUseCase: (context: UnlockedContext, argument: Argument) => Promise<Data>,
-): (argument: Argument, api: { extra: unknown }) => Promise<QueryResult<Data>> {
-  return async (argument, { extra }) => {
+): (argument: Argument, api: { endpoint: string; extra: unknown }) => Promise<QueryResult<Data>> {
+  return async (argument, { endpoint, extra }) => {
+    const context = extra as AppContext;
     try {
-      const data = await runUseCase(getUnlockedContext(extra as AppContext), argument);
+      const data = await runUseCase(getUnlockedContext(context), argument);
       // RTK Query does not accept `undefined` as the result of a mutation without one.
       return { data: (data ?? null) as Data };
     } catch (error) {
+      context.log.recordError(endpoint, error);
       return { error: describeError(error) };
     }
   };
