@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { FAKE_ACCOUNTS } from '../../dev/fake-bank/data/accounts';
 import { TEST_LOGINS, TEST_TAN } from '../../dev/fake-bank/testLogins';
 import { updateLogin } from '../../src/database/loginRepository';
 import { formatMoney } from '../../src/domain/formatting';
 import { answerPrompts, connectFakeLogin, createBankContext } from '../helpers/bankContext';
 import { fillField, pressButton, pressElement, renderUnlockedApp } from '../helpers/renderApp';
+import { createCategory } from '../helpers/testData';
 
 const HOUR_MS = 3_600_000;
 const { current, savings, creditCard, buildingSavings, loan } = FAKE_ACCOUNTS;
@@ -51,6 +52,36 @@ describe('acceptance check 2', () => {
       expect(await screen.findByText(balance)).toBeOnTheScreen();
     }
     expect(screen.queryByText(creditCard.productName)).toBeNull();
+  });
+});
+
+describe('acceptance check 4', () => {
+  it('categorises a refreshed transaction by a new rule', async () => {
+    const { context, bank } = await createBankContext();
+    answerPrompts(context);
+    await connectFakeLogin(context);
+    await createCategory(context, { name: 'Groceries' });
+    await renderUnlockedApp(context);
+    await pressElement('tab', 'Budgets');
+    await pressButton('Rules');
+    await userEvent.press((await screen.findAllByRole('button', { name: 'New rule' }))[0]);
+    await fillField('Text', 'SUPERMARKT');
+    await pressButton(/^Category/);
+    await pressElement('radio', 'Groceries');
+    await pressButton('Save');
+    await screen.findByText(/SUPERMARKT/);
+    await pressButton('Back');
+    await pressElement('tab', 'Accounts');
+    bank.addBooking(current, { amountMinor: -2350, counterpartyName: 'SUPERMARKT Nord' });
+
+    await pressButton(/^Updated/);
+
+    await screen.findByText('Musterbank · 1 new transaction');
+    await pressButton(/^Girokonto/);
+    await pressButton(/SUPERMARKT Nord/);
+    expect(
+      await screen.findByRole('button', { name: /^Groceries|^Category.*Groceries/ }),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -1,3 +1,4 @@
+import { createDiagnosticLog } from '../../src/domain/diagnosticLog';
 import { readResponse } from '../../src/fints/dialog/bankResponse';
 import { applyResponse, createClientState } from '../../src/fints/dialog/clientState';
 import { createPinTanProfile } from '../../src/fints/security/pinTanProfile';
@@ -85,6 +86,7 @@ export function createScriptedSession(
     prompts: createAnsweringPrompts(),
     transport: { checkAddress: async () => {}, connect: async () => connection },
     clock: createInstantClock(),
+    log: createDiagnosticLog(Date.now),
   };
   return { session, requests };
 }

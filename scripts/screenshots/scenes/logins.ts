@@ -35,8 +35,8 @@ async function captureConnection(app: SceneContext): Promise<void> {
   await captureText(app, '3938', 'form-refused');
   await submitCredentials(app, TEST_LOGINS.standard);
   await pressButton(app, 'smsTAN');
+  await captureText(app, t('logins:prompt.tanTitle'), 'tan-typed');
   await fillField(app, t('logins:prompt.tan'), TEST_TAN);
-  await captureScreen('tan-typed');
   await pressButton(app, t('logins:prompt.tanSubmit'));
   await captureText(app, t('logins:selection.title'), 'selection');
   await pressButton(app, t('logins:selection.add', { count: 5 }));
@@ -48,8 +48,8 @@ async function captureConnection(app: SceneContext): Promise<void> {
   await pressButton(app, 'Musterbank');
   await captureScreen('detail');
   await pressButton(app, t('logins:detail.refresh'));
+  await captureText(app, t('logins:prompt.pinTitle'), 'pin');
   await fillField(app, t('logins:form.pin'), 'wrong');
-  await captureScreen('pin');
   await pressButton(app, t('logins:prompt.pinSubmit'));
   await captureText(app, t('logins:statusHint.error'), 'detail-refused');
 }

@@ -10,6 +10,7 @@ import { IconTile } from '../common/IconTile';
 import { FormTextField } from '../forms/FormTextField';
 import { SavePinField } from '../logins/SavePinField';
 import { PromptHeader } from './PromptHeader';
+import { useDelayedFocus } from './useDelayedFocus';
 
 export function PinPrompt({ prompt }: { prompt: BankPrompt<'pin'> }): ReactElement {
   const { t } = useTranslation('logins');
@@ -18,6 +19,7 @@ export function PinPrompt({ prompt }: { prompt: BankPrompt<'pin'> }): ReactEleme
     z.object({ pin: buildParsed(parsePin), shouldSavePin: z.boolean() }),
   );
   const submitForm = form.handleSubmit(entry => prompt.submit(entry));
+  useDelayedFocus(form.setFocus, 'pin');
   return (
     <>
       <PromptHeader
@@ -30,7 +32,6 @@ export function PinPrompt({ prompt }: { prompt: BankPrompt<'pin'> }): ReactEleme
         name="pin"
         label={t('form.pin')}
         isSecret
-        autoFocus
         onSubmitEditing={() => submitForm()}
       />
       <SavePinField form={form} name="shouldSavePin" />

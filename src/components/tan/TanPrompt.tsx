@@ -14,6 +14,7 @@ import { FormTextField } from '../forms/FormTextField';
 import { ChallengeDetails } from './ChallengeDetails';
 import { FlickerCode } from './FlickerCode';
 import { PromptHeader } from './PromptHeader';
+import { useDelayedFocus } from './useDelayedFocus';
 
 export function TanPrompt({ prompt }: { prompt: BankPrompt<'tan'> }): ReactElement {
   const { t } = useTranslation('logins');
@@ -23,6 +24,8 @@ export function TanPrompt({ prompt }: { prompt: BankPrompt<'tan'> }): ReactEleme
   const { bankName, challenge, summaryRows } = prompt;
   const { imageUri, flickerCode } = challenge;
   const hasCode = imageUri !== null || flickerCode !== null;
+  // The keyboard would cover the code before it is scanned.
+  useDelayedFocus(form.setFocus, hasCode ? null : 'tan');
   return (
     <>
       <PromptHeader
@@ -49,8 +52,6 @@ export function TanPrompt({ prompt }: { prompt: BankPrompt<'tan'> }): ReactEleme
         name="tan"
         label={t('prompt.tan')}
         isMonospaced
-        // The keyboard would cover the code before it is scanned.
-        autoFocus={!hasCode}
         autoCapitalize="none"
         autoComplete="one-time-code"
         autoCorrect={false}

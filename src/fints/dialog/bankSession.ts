@@ -1,3 +1,4 @@
+import type { DiagnosticLog } from '../../domain/diagnosticLog';
 import type { Clock } from '../../platform/clock';
 import type { FintsTransport } from '../../platform/fintsTransport';
 import type { SecurityProfile } from '../security/securityProfile';
@@ -16,4 +17,5 @@ export interface BankSession {
   prompts: TanPrompts;
   readonly transport: FintsTransport;
   readonly clock: Clock;
+  readonly log: DiagnosticLog;
 }

@@ -49,6 +49,12 @@ export class MessageChannel {
     this.status = 'interrupted';
     const response = await this.unwrapResponse(await this.connection.exchangeMessage(request));
     this.session.state = applyResponse(this.session.state, response);
+    const { bankCode } = this.session.state;
+    this.session.log.recordMessage({
+      bankCode,
+      segments: orders,
+      returnCodes: response.returnCodes,
+    });
 
     const failures = listFailures(response);
     const error = failures.length > 0 ? new BankError(bankName, failures) : null;

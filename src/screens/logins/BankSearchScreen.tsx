@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -14,7 +14,7 @@ export function BankSearchScreen({ navigation }: ScreenProps<'BankSearch'>): Rea
   const { t } = useTranslation('logins');
   const { bankDirectory } = useAppContext();
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
   const banks = useMemo(
     () => (query === '' ? [] : bankDirectory.searchBanks(query, MAX_RESULT_COUNT)),
     [bankDirectory, query],

@@ -17,7 +17,7 @@ import { createTanPrompts } from './createTanPrompts';
 import { getDenialChanges, getFailureChanges } from './loginStatus';
 
 export type DialogContext = BankAccess &
-  Pick<UnlockedContext, 'clock' | 'config' | 'database' | 'fintsTransport' | 'session'>;
+  Pick<UnlockedContext, 'clock' | 'config' | 'database' | 'fintsTransport' | 'log' | 'session'>;
 
 export type DialogWork<Result> = (dialog: Dialog) => Promise<Result>;
 
@@ -59,6 +59,7 @@ function createBankSession(context: DialogContext, login: Login, pin: string): B
     prompts: createTanPrompts(context.promptQueue, login.bankName),
     transport: context.fintsTransport,
     clock: context.clock,
+    log: context.log,
   };
 }
 

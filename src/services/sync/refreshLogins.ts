@@ -47,6 +47,7 @@ async function refreshLogin(
     });
     return reportState({ status: 'completed', result });
   } catch (error) {
+    context.log.recordError('syncLogin', error);
     return reportState({ status: 'failed', error: describeError(error) });
   }
 }

@@ -69,6 +69,15 @@ describe('syncLogin', () => {
     );
   });
 
+  it('logs the codes of its messages and no credentials', async () => {
+    const { context } = await createConnectedContext({ testLogin: TEST_LOGINS.standard });
+
+    const logText = context.log.listLines().join('\n');
+
+    expect(logText).toContain('HKCAZ:1');
+    expect(logText).not.toMatch(/12345|demo|DE\d{20}/);
+  });
+
   it('adds nothing if nothing has changed', async () => {
     const { context, loginId } = await createConnectedContext({}, { historyDayCount: 60 });
 

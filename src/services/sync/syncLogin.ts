@@ -57,6 +57,7 @@ export async function syncAccounts(
         await updateLogin(database, loginId, getFailureChanges(error));
         throw error;
       }
+      context.log.recordError('syncAccount', error);
       accountFailures.push({ accountName: account.name, error: describeError(error) });
     }
   }

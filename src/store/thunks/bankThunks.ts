@@ -62,6 +62,7 @@ function runConnection(
       }).then(
         result => publishState?.({ status: 'completed', result }),
         error => {
+          context.log.recordError('connectLogin', error);
           publishState?.({ status: 'failed', error: describeError(error) });
           dispatch(baseApi.util.invalidateTags(['Login']));
           reject(error);
