@@ -66,32 +66,22 @@ export function LoginNotice({ login, onOpen }: Props): ReactElement | null {
       </Banner>
     );
   }
+  const renderWarning = (title: string, message: string): ReactElement => (
+    <Banner tone="warning" title={title} message={message} onPress={onOpen} />
+  );
+  const incompleteTitle = t('refresh.incomplete', { bankName });
   if (!refresh) {
-    return null;
+    return lastError && renderWarning(incompleteTitle, getErrorMessage(lastError));
   }
   if (refresh.status === 'failed') {
-    return (
-      <Banner
-        tone="warning"
-        title={t('refresh.failed', { bankName })}
-        message={getErrorMessage(refresh.error)}
-        onPress={onOpen}
-      />
-    );
+    return renderWarning(t('refresh.failed', { bankName }), getErrorMessage(refresh.error));
   }
   const { accountFailures, insertedCount } = refresh.result;
   if (accountFailures.length > 0) {
     const lines = accountFailures.map(
       ({ accountName, error }) => `${accountName} – ${getErrorMessage(error)}`,
     );
-    return (
-      <Banner
-        tone="warning"
-        title={t('refresh.incomplete', { bankName })}
-        message={lines.join('\n')}
-        onPress={onOpen}
-      />
-    );
+    return renderWarning(incompleteTitle, lines.join('\n'));
   }
   return <SuccessNotice login={login} insertedCount={insertedCount} />;
 }

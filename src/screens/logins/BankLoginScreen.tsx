@@ -36,16 +36,11 @@ function LoginForm({ bank, address, onEditAddress }: LoginFormProps): ReactEleme
     <Screen
       title={t('form.title')}
       footer={
-        <>
-          {errorMessage !== null && (
-            <Banner tone="error" title={t('statusTitle.error')} message={errorMessage} />
-          )}
-          <Button
-            label={t(connection.isRunning ? 'form.connecting' : 'form.connect')}
-            isLoading={connection.isRunning}
-            onPress={connection.run}
-          />
-        </>
+        <Button
+          label={t(connection.isRunning ? 'form.connecting' : 'form.connect')}
+          isLoading={connection.isRunning}
+          onPress={connection.run}
+        />
       }
     >
       <ListCard>
@@ -63,6 +58,9 @@ function LoginForm({ bank, address, onEditAddress }: LoginFormProps): ReactEleme
           }
         />
       </ListCard>
+      {errorMessage !== null && (
+        <Banner tone="error" title={t('statusTitle.error')} message={errorMessage} />
+      )}
       <CredentialFields form={form} onSubmit={connection.run} />
     </Screen>
   );
