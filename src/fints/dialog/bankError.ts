@@ -23,9 +23,13 @@ export function formatBankMessage(returnCodes: readonly ReturnCode[]): string {
 
 /** The bank's refusal. Its text can contain account data, so `message` has only the codes. */
 export class BankError extends KontorError {
+  /** The codes that report an error or a lock. */
   readonly returnCodes: string[];
+  /** All codes of the response, which can report a success beside the error. */
+  readonly responseCodes: string[];
 
-  constructor(bankName: string, failures: ReturnCode[]) {
+  constructor(bankName: string, response: BankResponse) {
+    const failures = listFailures(response);
     const returnCodes = failures.map(failure => failure.code);
     const errorClass = ERROR_CLASSES.find(([, codes]) =>
       codes.some(code => returnCodes.includes(code)),
@@ -36,6 +40,7 @@ export class BankError extends KontorError {
       bankMessage: formatBankMessage(causes.length > 0 ? causes : failures),
     });
     this.returnCodes = returnCodes;
+    this.responseCodes = response.returnCodes.map(({ code }) => code);
   }
 }
 

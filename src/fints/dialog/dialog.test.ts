@@ -77,6 +77,14 @@ describe('runWriteJob', () => {
     expect(requests).toHaveLength(2);
   });
 
+  it('reports a success code that accompanies an error', async () => {
+    const { dialog } = await openScriptedDialog(["HIRMS:2:2+0020::OK+9210::Fehler'"]);
+
+    await expect(dialog.runWriteJob(HKCCS, {})).rejects.toMatchObject({
+      responseCodes: ['0020', '9210'],
+    });
+  });
+
   it('rejects a job that the bank does not announce', async () => {
     const { dialog } = await openScriptedDialog([]);
 

@@ -56,8 +56,7 @@ export class MessageChannel {
       returnCodes: response.returnCodes,
     });
 
-    const failures = listFailures(response);
-    const error = failures.length > 0 ? new BankError(bankName, failures) : null;
+    const error = listFailures(response).length > 0 ? new BankError(bankName, response) : null;
     this.status = this.isFinalResponse(response, error) ? 'ended' : 'open';
     if (error) {
       throw error;
