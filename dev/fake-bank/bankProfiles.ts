@@ -18,6 +18,8 @@ export interface BankProfile {
   /** Whether the first login of each system ID needs a TAN. */
   requiresLoginTan: boolean;
   entriesPerPage: number;
+  /** `immediate` and `polled` results always need HKVPA. */
+  payeeVerification: 'immediate' | 'polled' | 'waivedOnMatch';
 }
 
 /** Which jobs a bank offers, and in which versions, stands with each job in `jobs/`. */
@@ -35,6 +37,7 @@ export const BANK_PROFILES: Record<BankId, BankProfile> = {
     tanMediumNames: [],
     requiresLoginTan: true,
     entriesPerPage: 250,
+    payeeVerification: 'immediate',
   },
   nordbank: {
     id: 'nordbank',
@@ -46,6 +49,7 @@ export const BANK_PROFILES: Record<BankId, BankProfile> = {
     tanMediumNames: [],
     requiresLoginTan: false,
     entriesPerPage: 150,
+    payeeVerification: 'waivedOnMatch',
   },
   buergerbank: {
     id: 'buergerbank',
@@ -61,5 +65,6 @@ export const BANK_PROFILES: Record<BankId, BankProfile> = {
     tanMediumNames: ['Karte Kassenwart', 'Karte Vorsitz'],
     requiresLoginTan: true,
     entriesPerPage: 100,
+    payeeVerification: 'polled',
   },
 };

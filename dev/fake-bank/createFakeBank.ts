@@ -3,6 +3,7 @@ import { KontorError } from '../../src/domain/errors';
 import { systemClock, type Clock } from '../../src/platform/clock';
 import type { FintsTransport } from '../../src/platform/fintsTransport';
 import { BANK_PROFILES, type BankProfile } from './bankProfiles';
+import { createSampleOrders } from './data/heldOrders';
 import { createLedger, RETENTION_DAY_COUNT, type Ledger } from './data/ledger';
 import { processMessage } from './protocol/processMessage';
 import type { BankState, Challenge, ExecutedOrder } from './protocol/state';
@@ -22,6 +23,8 @@ export interface FakeBank extends Ledger {
   /** Decides the open app approvals, as the customer would in the bank's app. */
   approveChallenge(): void;
   declineChallenge(): void;
+  /** Approves and executes the open app approvals, if any, without waiting for a poll. */
+  executeOpenApprovals(): Promise<void>;
   /** Returns the executed orders with the segment code `jobCode`, oldest first. */
   listExecutedOrders(jobCode: string): ExecutedOrder[];
 }
@@ -72,6 +75,7 @@ export function createFakeBank({
     wrongPinCounts: new Map(),
     authenticatedSystemIds: new Set(),
     executedOrders: [],
+    heldOrders: historyDayCount > 0 ? createSampleOrders() : [],
     createId: prefix => `${prefix}${clock.getTimestamp().toString(36)}+${++idCount}`,
   };
   return {
@@ -79,6 +83,14 @@ export function createFakeBank({
     transport: createTransport(state),
     approveChallenge: () => decideChallenges(state, 'approved'),
     declineChallenge: () => decideChallenges(state, 'declined'),
+    async executeOpenApprovals() {
+      for (const { tanMethod, challenge } of state.dialogs.values()) {
+        if (tanMethod?.kind === 'decoupled' && challenge) {
+          challenge.decision = 'approved';
+          await challenge.complete();
+        }
+      }
+    },
     listExecutedOrders: jobCode =>
       state.executedOrders.filter(({ segment }) => segment.code === jobCode),
   };

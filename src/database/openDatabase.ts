@@ -2,6 +2,7 @@ import { KontorError } from '../domain/errors';
 import type { DatabaseDriver } from '../platform/databaseDriver';
 import { createDatabase, type OpenDatabase } from './database';
 import { migrateDatabase } from './migrateDatabase';
+import { markInterruptedOrders } from './orderRepository';
 
 const PAGE_CACHE_KIB = 32 * 1024;
 
@@ -15,6 +16,7 @@ export async function openDatabase(driver: DatabaseDriver, key: Uint8Array): Pro
     // Temporary files would not be encrypted.
     await database.execute('PRAGMA temp_store = MEMORY');
     await migrateDatabase(database);
+    await markInterruptedOrders(database);
     return database;
   } catch (error) {
     await database?.close();

@@ -21,7 +21,7 @@ const RECORDINGS = [
     today: '2019-09-22',
     // The recorded client chose MT940, whereas Kontor prefers CAMT if it is announced.
     hiddenAnnouncementCode: 'HICAZS',
-    unrecordedJobCodes: ['HKSPA', 'HKSAL'],
+    unrecordedJobCodes: ['HKSPA', 'HKSAL', 'HKCDB', 'HKCSB'],
     tanSelection: { tanMethodId: '921', tanMediumName: 'SomePhone1' },
   },
   {

@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { validateXML } from 'xmllint-wasm';
 import { writeCamt } from '../../src/formats/camt/writeCamt';
 import { writeDebits } from '../../src/formats/pain/writeDebits';
 import { writeTransfers } from '../../src/formats/pain/writeTransfers';
@@ -16,15 +13,7 @@ import {
   FOREIGN_DOCUMENT,
   SALARY_DOCUMENT,
 } from '../helpers/formatSamples';
-
-async function listSchemaErrors(bytes, schemaName) {
-  const schemaPath = path.join(process.env.FIXTURE_DIRECTORY, `bank-files/xsd/${schemaName}.xsd`);
-  const { errors } = await validateXML({
-    xml: Buffer.from(bytes).toString(),
-    schema: readFileSync(schemaPath, 'utf8'),
-  });
-  return errors.map(error => error.message);
-}
+import { listSchemaErrors } from './schemaValidation';
 
 const getOptions = schemaName => ({ version: schemaName.split('_')[0], createdAt: CREATED_AT });
 

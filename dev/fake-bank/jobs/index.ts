@@ -2,10 +2,19 @@ import type { BankProfile } from '../bankProfiles';
 import { ACCOUNT_JOBS } from './accountJobs';
 import { CARD_JOBS } from './cardJobs';
 import { DEPOT_JOBS } from './depotJobs';
+import { HELD_ORDER_JOBS } from './heldOrderJobs';
 import type { Job } from './job';
 import { TRANSACTION_JOBS } from './transactionJobs';
+import { TRANSFER_JOBS } from './transferJobs';
 
-const JOBS: Job[] = [...ACCOUNT_JOBS, ...TRANSACTION_JOBS, ...CARD_JOBS, ...DEPOT_JOBS];
+const JOBS: Job[] = [
+  ...ACCOUNT_JOBS,
+  ...TRANSACTION_JOBS,
+  ...CARD_JOBS,
+  ...DEPOT_JOBS,
+  ...TRANSFER_JOBS,
+  ...HELD_ORDER_JOBS,
+];
 
 export function listJobs(bank: BankProfile): Job[] {
   return JOBS.filter(job => job.versions[bank.id]);

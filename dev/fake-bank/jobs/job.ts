@@ -1,4 +1,5 @@
 import type { Segment } from '../../../src/fints/syntax/segment';
+import type { DocumentOrder } from '../../../src/types/paymentDocument';
 import type { BankId } from '../bankProfiles';
 import type { AccountKind } from '../data/accounts';
 import type { BankRequest } from '../protocol/envelope';
@@ -15,7 +16,7 @@ export interface JobContext {
 /** The order must come with HKTAN. */
 export interface TanPolicy {
   /** Returns what the user is asked to approve, or `null` if this order is exempt. */
-  getChallengeSubject(context: JobContext): string | null;
+  getChallengeSubject(context: JobContext): Promise<string | null> | string | null;
 }
 
 /** One business transaction. The BPD, the UPD and HIPINS are derived from these definitions. */
@@ -25,7 +26,9 @@ export interface Job {
   versions: Partial<Record<BankId, number[]>>;
   accountKinds: AccountKind[];
   /** The members of the parameter group in the BPD. */
-  parameters?: string[];
+  parameters?: string[] | ((version: number) => string[]);
+  /** Set for a job that requires a Verification of Payee. */
+  listPayees?(context: JobContext): Promise<DocumentOrder[]>;
   tanPolicy: TanPolicy | 'none';
   /** Runs after any TAN step. Throws `OrderRejection` to refuse the order. */
   execute(context: JobContext): Promise<Reply> | Reply;

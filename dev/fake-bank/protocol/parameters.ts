@@ -4,6 +4,7 @@ import { ACCOUNT_TYPE_CODES, listAccounts } from '../data/accounts';
 import { listJobs } from '../jobs';
 import { formatNationalAccount } from '../jobs/accountReference';
 import type { Job } from '../jobs/job';
+import { REPORT_DESCRIPTOR } from './payeeVerification';
 import { buildSegment } from './reply';
 import { COUNTRY_CODE } from './values';
 
@@ -49,13 +50,16 @@ function announceJob(job: Job, version: number): SegmentContent {
   const lacksSecurityClass = ['HKSAL', 'HKKAZ', 'HKWPD'].includes(job.code) && version <= 5;
   const limits = lacksSecurityClass ? ['1', '1'] : ['1', '1', '0'];
   const code = `${job.code[0]}I${job.code.slice(2)}S`;
-  return buildSegment(code, version, [...limits, job.parameters ?? []]);
+  const parameters =
+    typeof job.parameters === 'function' ? job.parameters(version) : job.parameters;
+  return buildSegment(code, version, [...limits, parameters ?? []]);
 }
 
 export function buildBankParameters(bank: BankProfile): SegmentContent[] {
   const jobs = listJobs(bank);
   const tanFlags = jobs.flatMap(job => [job.code, job.tanPolicy === 'none' ? 'N' : 'J']);
   const tanMethods = bank.tanMethods.flatMap(method => formatTanMethod(bank, method));
+  const verifiedJobCodes = jobs.filter(job => job.listPayees).map(job => job.code);
   return [
     buildSegment('HIBPA', 3, [
       getBpdVersion(bank),
@@ -67,6 +71,12 @@ export function buildBankParameters(bank: BankProfile): SegmentContent[] {
     ]),
     buildSegment('HIPINS', 1, ['1', '1', '0', ['5', '20', '6', 'Anmeldename', '', ...tanFlags]]),
     buildSegment('HITANS', bank.tanVersion, ['1', '1', '0', ['N', 'N', '0', ...tanMethods]]),
+    buildSegment('HIVPPS', 1, [
+      '1',
+      '1',
+      '0',
+      ['999', 'J', 'V', 'J', 'N', REPORT_DESCRIPTOR, ...verifiedJobCodes],
+    ]),
     ...jobs.flatMap(job => (job.versions[bank.id] ?? []).map(version => announceJob(job, version))),
   ];
 }

@@ -22,6 +22,7 @@ function createDialog(state: BankState, bank: BankProfile, { signature }: BankRe
     lastMessageNumber: 0,
     isAuthenticated: false,
     challenge: null,
+    verification: null,
     touchdownOffsets: new Map(),
   };
 }

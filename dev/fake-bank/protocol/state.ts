@@ -1,6 +1,8 @@
 import type { Segment } from '../../../src/fints/syntax/segment';
 import type { Clock } from '../../../src/platform/clock';
+import type { DocumentOrder } from '../../../src/types/paymentDocument';
 import type { BankId, BankProfile, TanMethodProfile } from '../bankProfiles';
+import type { HeldOrder } from '../data/heldOrders';
 import type { Ledger } from '../data/ledger';
 import type { TestLogin } from '../testLogins';
 import type { Reply } from './reply';
@@ -9,8 +11,15 @@ export interface Challenge {
   orderReference: string;
   decision: 'open' | 'approved' | 'declined';
   pollCount: number;
-  /** Carries out what the challenge protects. */
+  /** Carries out what the challenge protects. A further call returns the first result. */
   complete(): Promise<Reply> | Reply;
+}
+
+/** A Verification of Payee that awaits its HKVPA. */
+export interface Verification {
+  id: string;
+  orderContent: string;
+  transfers: DocumentOrder[];
 }
 
 export interface Dialog {
@@ -23,6 +32,7 @@ export interface Dialog {
   lastMessageNumber: number;
   isAuthenticated: boolean;
   challenge: Challenge | null;
+  verification: Verification | null;
   /** The entry offset of each touchdown point that was issued in this dialog. */
   touchdownOffsets: Map<string, number>;
 }
@@ -41,6 +51,7 @@ export interface BankState {
   wrongPinCounts: Map<string, number>;
   authenticatedSystemIds: Set<string>;
   executedOrders: ExecutedOrder[];
+  heldOrders: HeldOrder[];
   /** Returns a new identifier. Like those of real banks, it contains a FinTS delimiter. */
   createId(prefix: string): string;
 }

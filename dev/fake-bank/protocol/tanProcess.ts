@@ -62,7 +62,13 @@ export function startChallenge(
 ): Reply {
   const method = getTanMethod(dialog);
   const orderReference = state.createId('TAN');
-  dialog.challenge = { orderReference, decision: 'open', pollCount: 0, complete };
+  let result: Promise<Reply> | Reply | undefined;
+  dialog.challenge = {
+    orderReference,
+    decision: 'open',
+    pollCount: 0,
+    complete: () => (result ??= complete()),
+  };
   const codes: ReturnCode[] = [['0030', 'Auftrag empfangen - Sicherheitsfreigabe erforderlich.']];
   if (method.kind === 'decoupled') {
     codes.push(['3955', 'Sicherheitsfreigabe erfolgt über anderen Kanal.']);

@@ -16,8 +16,16 @@ export function getText(
   return typeof member === 'string' ? member : '';
 }
 
-export function getDate(segment: Segment, elementNumber: number): IsoDate | null {
-  const text = getText(segment, elementNumber);
+export function getBinary(segment: Segment, elementNumber: number): Uint8Array {
+  const member = segment.elements[elementNumber - 1]?.[0] ?? '';
+  if (typeof member === 'string') {
+    throw new OrderRejection('9160', 'Ein Pflichtfeld fehlt.');
+  }
+  return member;
+}
+
+export function getDate(segment: Segment, elementNumber: number, memberNumber = 1): IsoDate | null {
+  const text = getText(segment, elementNumber, memberNumber);
   const date = `${text.slice(0, 4)}-${text.slice(4, 6)}-${text.slice(6)}`;
   if (text && !isValidIsoDate(date)) {
     throw new OrderRejection('9210', 'Datum ungültig.');

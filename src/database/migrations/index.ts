@@ -3,6 +3,7 @@ import { CREATE_LOGINS } from './002-logins';
 import { CREATE_ACCOUNTS } from './003-accounts';
 import { CREATE_CATEGORIES } from './004-categories';
 import { CREATE_TRANSACTIONS } from './005-transactions';
+import { CREATE_PAYMENTS } from './006-payments';
 
 /**
  * The statements of each migration. `PRAGMA user_version` counts those that were applied.
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_ACCOUNTS,
   CREATE_CATEGORIES,
   CREATE_TRANSACTIONS,
+  CREATE_PAYMENTS,
 ];

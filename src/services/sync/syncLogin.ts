@@ -4,6 +4,7 @@ import { describeError, hasErrorCode, type ErrorDescriptor } from '../../domain/
 import type { Dialog } from '../../fints/dialog/dialog';
 import { getFailureChanges } from '../logins/loginStatus';
 import { runInDialog, type DialogContext, type DialogOptions } from '../logins/runInDialog';
+import { syncPayments } from '../payments/plannedPayments';
 import { syncAccount } from './syncAccount';
 
 export interface SyncProgress {
@@ -52,6 +53,7 @@ export async function syncAccounts(
     onProgress?.({ completedCount: index, accountCount: accounts.length });
     try {
       insertedCount += await syncAccount(context, dialog, account);
+      await syncPayments(context, dialog, account);
     } catch (error) {
       if (!dialog.isOpen() || !affectsOneAccount(error)) {
         await updateLogin(database, loginId, getFailureChanges(error));

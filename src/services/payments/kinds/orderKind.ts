@@ -1,0 +1,36 @@
+import type { PaymentOrder } from '../../../domain/payments/orders';
+import type { SegmentType } from '../../../fints/dialog/bankParameters';
+import type { Dialog } from '../../../fints/dialog/dialog';
+import type { ListEntry } from '../../../fints/payments/fetchPlannedPayments';
+import type { PreparedOrder } from '../../../fints/payments/sendOrder';
+import type { Account } from '../../../types/account';
+import type { OrderKind, OrderPayloads, OrderTotals } from '../../../types/paymentOrder';
+import type { PlannedKind, PlannedPayment } from '../../../types/plannedPayment';
+import type { IsoDate } from '../../../types/primitives';
+
+/** Which way an order moves money. `none` is for one that changes or deletes an earlier order. */
+export type MoneyDirection = 'outgoing' | 'incoming' | 'none';
+
+export interface PreparationContext {
+  dialog: Dialog;
+  account: Account;
+  today: IsoDate;
+  /** The list that `bankList` names, fetched in this dialog. */
+  listEntries: ListEntry[];
+}
+
+/** What one kind of order contributes to the submission pipeline. */
+export interface OrderKindDefinition<Kind extends OrderKind> {
+  /** The kind is offered for an account if one of these jobs is. */
+  jobs: SegmentType[];
+  flow: MoneyDirection;
+  /** Checks the order against the bank's limits and encodes it. It must not send the order. */
+  prepareOrder(context: PreparationContext, order: PaymentOrder<Kind>): Promise<PreparedOrder>;
+  /** For a kind whose totals are not those of `payload.items`. */
+  summarisePayload?(payload: OrderPayloads[Kind]): OrderTotals;
+  /** For a kind that changes one of the bank's order lists. */
+  bankList?: {
+    kind: PlannedKind;
+    showsEffect(order: PaymentOrder<Kind>, payments: PlannedPayment[], today: IsoDate): boolean;
+  };
+}

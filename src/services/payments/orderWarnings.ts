@@ -1,0 +1,96 @@
+import { listPlannedPayments } from '../../database/plannedPaymentRepository';
+import { listBookedTransfers, type PastTransfer } from '../../database/recipientRepository';
+import { addDays, getLocalDate } from '../../domain/dates';
+import type { PaymentOrder } from '../../domain/payments/orders';
+import { getNextExecutionDate } from '../../domain/payments/schedules';
+import { normaliseText } from '../../domain/text';
+import type { IsoDate } from '../../types/primitives';
+import { groupBy } from '../../utils/collections';
+import type { OrderContext } from './drafts';
+import { getKindDefinition } from './kinds';
+import { listOrderTransfers, listRecentOrders, RECENT_DAY_COUNT } from './recipients';
+
+export interface OrderWarning {
+  kind: 'unresolved' | 'duplicate' | 'planned' | 'newIban';
+  /** The other payment that the first affected item resembles. */
+  other: PastTransfer;
+  affectedCount: number;
+}
+
+const getAmountKey = ({ iban, amountMinor }: PastTransfer): string => `${iban} ${amountMinor}`;
+const getNameKey = ({ name }: PastTransfer): string => normaliseText(name);
+
+/** Statements wrap a purpose at fixed columns, so spaces are ignored. */
+function getContentKey(transfer: PastTransfer): string {
+  return `${getAmountKey(transfer)} ${normaliseText(transfer.purpose).replace(/ /g, '')}`;
+}
+
+/** Returns, for each of `items` that has one, the first of `others` with the same key. */
+function findMatches(
+  items: PastTransfer[],
+  others: PastTransfer[],
+  getKey: (transfer: PastTransfer) => string,
+): PastTransfer[] {
+  const othersByKey = groupBy(others, getKey);
+  return items.flatMap(item => othersByKey.get(getKey(item))?.[0] ?? []);
+}
+
+function findPreviousIbans(items: PastTransfer[], history: PastTransfer[]): PastTransfer[] {
+  const knownIbans = new Set(history.map(transfer => transfer.iban));
+  return findMatches(
+    items.filter(item => !knownIbans.has(item.iban)),
+    history,
+    getNameKey,
+  );
+}
+
+async function listPlannedTransfers(
+  { database }: OrderContext,
+  today: IsoDate,
+): Promise<PastTransfer[]> {
+  return (await listPlannedPayments(database)).flatMap(payment => {
+    const { counterparty, amountMinor, purpose } = payment.transfer;
+    const date = getNextExecutionDate(payment, today);
+    return date
+      ? { date, name: counterparty.name, iban: counterparty.iban ?? '', amountMinor, purpose }
+      : [];
+  });
+}
+
+/** Returns what suggests that the draft `order` repeats a payment or goes to a wrong account. */
+export async function listOrderWarnings(
+  context: OrderContext,
+  order: PaymentOrder,
+): Promise<OrderWarning[]> {
+  const { flow } = getKindDefinition(order.kind);
+  if (flow === 'none') {
+    return [];
+  }
+  const today = getLocalDate(context.clock.getTimestamp());
+  const startDate = addDays(today, -RECENT_DAY_COUNT);
+  const items = listOrderTransfers(order);
+  const orders = (await listRecentOrders(context)).filter(
+    ({ kind }) => getKindDefinition(kind).flow === flow,
+  );
+  const isUnresolved = ({ status }: PaymentOrder): boolean =>
+    status === 'unknown' || status === 'awaitingTan';
+  const ordered = orders.filter(other => !isUnresolved(other)).flatMap(listOrderTransfers);
+  const booked = flow === 'outgoing' ? await listBookedTransfers(context.database) : [];
+  const planned = flow === 'outgoing' ? await listPlannedTransfers(context, today) : [];
+  const recent = [...ordered, ...booked.filter(transfer => transfer.date >= startDate)];
+  const hasThirdPartyPayee = flow === 'outgoing' && order.kind !== 'internal';
+
+  const duplicates = findMatches(items, recent, getContentKey);
+  const matchesByKind: [OrderWarning['kind'], PastTransfer[]][] = [
+    [
+      'unresolved',
+      findMatches(items, orders.filter(isUnresolved).flatMap(listOrderTransfers), getAmountKey),
+    ],
+    ['duplicate', duplicates],
+    ['planned', duplicates.length === 0 ? findMatches(items, planned, getContentKey) : []],
+    ['newIban', hasThirdPartyPayee ? findPreviousIbans(items, [...ordered, ...booked]) : []],
+  ];
+  return matchesByKind
+    .filter(([, matches]) => matches.length > 0)
+    .map(([kind, matches]) => ({ kind, other: matches[0], affectedCount: matches.length }));
+}
