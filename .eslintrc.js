@@ -60,7 +60,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['functions/lib/', 'screenshots/', '*.generated.*'],
+  ignorePatterns: ['functions/lib/', '/screenshots/', '*.generated.*'],
   settings: {
     'import/extensions': ['.ts', '.tsx'],
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },

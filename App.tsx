@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -8,6 +8,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppServices } from './src/platform/appServices';
 import { createAppContext } from './src/services/context';
 import { createStore } from './src/store';
+import { baseApi } from './src/store/api/baseApi';
 import type { PlatformComponents } from './src/types/platformComponents';
 
 interface Props {
@@ -18,6 +19,13 @@ interface Props {
 export function App({ services, components }: Props): ReactElement {
   const [platform] = useState(() => ({ context: createAppContext(services), components }));
   const [store] = useState(() => createStore(platform.context));
+  // Cancels the cache's timers.
+  useEffect(
+    () => () => {
+      store.dispatch(baseApi.util.resetApiState());
+    },
+    [store],
+  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { PROJECT_DIRECTORY, resolveProjectPath } from '../dev/server/projectPaths';
+import { resolveProjectPath } from '../dev/server/projectPaths';
+import { buildReleaseBundle, listBundleSources, runCommand } from './releaseBundle';
 
 const PLATFORMS = ['android', 'ios'];
 const DEVELOPMENT_DIRECTORIES = ['bench', 'dev', 'scripts', 'test'];
@@ -16,15 +16,6 @@ const HERMESC_PATHS: Partial<Record<string, string>> = {
 
 interface AutolinkingConfig {
   dependencies: Record<string, { platforms: Record<string, object | null> }>;
-}
-
-function runCommand(command: string, commandArguments: string[]): string {
-  return execFileSync(command, commandArguments, {
-    cwd: PROJECT_DIRECTORY,
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-    stdio: 'pipe',
-  });
 }
 
 function checkAutolinking(): void {
@@ -43,23 +34,8 @@ function checkCodegen(outputDirectory: string): void {
   console.log('Codegen: passed');
 }
 
-/** Returns the path of the bundle. */
-function buildReleaseBundle(platform: string, outputDirectory: string): string {
-  const bundlePath = path.join(outputDirectory, `${platform}.js`);
-  runCommand('react-native', [
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ]);
-  return bundlePath;
-}
-
 function checkBundleSources(bundlePath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = listBundleSources(bundlePath);
   const developmentModules = sources.filter(source =>
     DEVELOPMENT_DIRECTORIES.some(directory =>
       source.startsWith(resolveProjectPath(directory) + path.sep),

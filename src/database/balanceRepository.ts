@@ -1,7 +1,9 @@
+import type { BalanceSnapshot, BookedAmount } from '../domain/insights/reconciliation';
 import type { Account } from '../types/account';
-import type { IsoDate, Timestamp } from '../types/primitives';
+import type { IsoDate, Money, Timestamp } from '../types/primitives';
 import { updateAccount } from './accountRepository';
 import type { Database } from './database';
+import { JSON_LIST } from './table';
 
 export interface BankBalance extends Partial<Pick<Account, 'availableMinor' | 'creditLineMinor'>> {
   /** The booked balance. */
@@ -24,10 +26,60 @@ export function saveBankBalance(
   const { date, fetchedAt, ...amounts } = balance;
   return database.runAtomically(async scope => {
     await updateAccount(scope, accountId, { ...amounts, balanceUpdatedAt: fetchedAt });
+    // A day keeps its latest snapshot; the account's very first one is the start of all checks.
     await scope.execute(
-      `INSERT OR REPLACE INTO balance_snapshots (account_id, date, balance_minor, last_transaction_id)
+      `DELETE FROM balance_snapshots WHERE account_id = ?1 AND date = ?2
+         AND id > (SELECT min(id) FROM balance_snapshots WHERE account_id = ?1)`,
+      [accountId, date],
+    );
+    await scope.execute(
+      `INSERT INTO balance_snapshots (account_id, date, balance_minor, last_transaction_id)
        VALUES (?, ?, ?, (SELECT coalesce(max(id), 0) FROM transactions))`,
       [accountId, date, balance.balanceMinor],
     );
   });
+}
+
+export function listSnapshots(database: Database, accountId: string): Promise<BalanceSnapshot[]> {
+  return database.execute(
+    `SELECT date, balance_minor AS balanceMinor, last_transaction_id AS lastTransactionId
+     FROM balance_snapshots WHERE account_id = ? ORDER BY id`,
+    [accountId],
+  );
+}
+
+/** Makes the latest balance the start of all further checks. */
+export async function deleteEarlierSnapshots(database: Database, accountId: string): Promise<void> {
+  await database.execute(
+    `DELETE FROM balance_snapshots WHERE account_id = ?1
+       AND id < (SELECT max(id) FROM balance_snapshots WHERE account_id = ?1)`,
+    [accountId],
+  );
+}
+
+export function listBookedAmounts(
+  database: Database,
+  accountId: string,
+  startDate: IsoDate,
+): Promise<BookedAmount[]> {
+  return database.execute(
+    `SELECT id, booking_date AS bookingDate, amount_minor AS amountMinor FROM transactions
+     WHERE account_id = ? AND status = 'booked' AND booking_date >= ?`,
+    [accountId, startDate],
+  );
+}
+
+/** Returns the booked sum of the accounts for each day after `date`, per currency. */
+export function sumDaysAfter(
+  database: Database,
+  accountIds: readonly string[],
+  date: IsoDate,
+): Promise<(Money & { date: IsoDate })[]> {
+  return database.execute(
+    `SELECT booking_date AS date, currency, sum(amount_minor) AS amountMinor
+     FROM transactions INDEXED BY transactions_by_date
+     WHERE booking_date > ? AND status = 'booked' AND account_id IN ${JSON_LIST}
+     GROUP BY booking_date, currency`,
+    [date, JSON.stringify(accountIds)],
+  );
 }

@@ -142,3 +142,10 @@ export async function deleteTransactions(
     JSON.stringify(transactionIds),
   ]);
 }
+
+export async function findFirstBookingDate(database: Database): Promise<IsoDate | null> {
+  const [{ date }] = await database.execute<{ date: IsoDate | null }>(
+    'SELECT min(booking_date) AS date FROM transactions',
+  );
+  return date;
+}

@@ -26,3 +26,8 @@ export function getLastUpdate(accounts: readonly Account[]): Timestamp | null {
 export function hasHoldings(account: Account): boolean {
   return account.type === 'depot' && !account.isManual;
 }
+
+/** For some accounts a bank reports only the balance. */
+export function hasBookings(account: Account): boolean {
+  return account.isManual || account.fetchedThroughDate !== null;
+}

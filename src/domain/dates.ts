@@ -1,5 +1,5 @@
 import moment from 'moment';
-import type { IsoDate, Timestamp } from '../types/primitives';
+import type { DateRange, IsoDate, Timestamp } from '../types/primitives';
 
 export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -44,4 +44,10 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date: IsoDate): number {
   return new Date(date).getUTCDay();
+}
+
+export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
+  return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) =>
+    addDays(startDate, index),
+  );
 }

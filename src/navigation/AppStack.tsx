@@ -7,6 +7,11 @@ import { AddAccountScreen } from '../screens/accounts/AddAccountScreen';
 import { ArrangeAccountsScreen } from '../screens/accounts/ArrangeAccountsScreen';
 import { ArrangeCategoriesScreen } from '../screens/categories/ArrangeCategoriesScreen';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
+import { ContractDetailScreen } from '../screens/insights/ContractDetailScreen';
+import { ContractEditorScreen } from '../screens/insights/ContractEditorScreen';
+import { ContractsScreen } from '../screens/insights/ContractsScreen';
+import { ForecastScreen } from '../screens/insights/ForecastScreen';
+import { NetWorthScreen } from '../screens/insights/NetWorthScreen';
 import { BankLoginScreen } from '../screens/logins/BankLoginScreen';
 import { BankSearchScreen } from '../screens/logins/BankSearchScreen';
 import { LoginDetailScreen } from '../screens/logins/LoginDetailScreen';
@@ -65,6 +70,12 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
+
+      <Stack.Screen name="Contracts" component={ContractsScreen} />
+      <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
+      <Stack.Screen name="ContractEditor" component={ContractEditorScreen} />
+      <Stack.Screen name="Forecast" component={ForecastScreen} />
+      <Stack.Screen name="NetWorth" component={NetWorthScreen} />
     </Stack.Navigator>
   );
 }

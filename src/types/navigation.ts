@@ -29,6 +29,12 @@ export type AppStackParameters = {
   ReportProblem: undefined;
   Licences: undefined;
 
+  Contracts: undefined;
+  ContractDetail: { contractId: string };
+  ContractEditor: { contractId?: string } | undefined;
+  Forecast: undefined;
+  NetWorth: undefined;
+
   AddAccount: undefined;
   NewAccount: { type: AccountType };
   EditAccount: { accountId: string };

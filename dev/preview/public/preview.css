@@ -145,3 +145,8 @@ body[data-status]::after {
 div:has(+ input[role='switch']:checked) {
   background-color: #fff !important;
 }
+
+/* react-native-sortables animates its shadow's colour on iOS only; here it would stay black. */
+[style*='drop-shadow'] {
+  box-shadow: none !important;
+}

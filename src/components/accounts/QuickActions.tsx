@@ -39,6 +39,11 @@ export function QuickActions(): ReactElement {
         label={t('quickActions.transactions')}
         onPress={() => navigate('Transactions')}
       />
+      <QuickAction
+        icon="calendar-sync"
+        label={t('quickActions.contracts')}
+        onPress={() => navigate('Contracts')}
+      />
     </View>
   );
 }

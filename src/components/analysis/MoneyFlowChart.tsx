@@ -12,7 +12,7 @@ import { useCategoryAppearance } from '../categories/useCategoryAppearance';
 import { AppText } from '../common/AppText';
 import { layOutMoneyFlow, NODE_WIDTH } from './layOutMoneyFlow';
 
-const HEIGHT = 440;
+const HEIGHT = 350;
 const LABEL_HEIGHT = 28;
 const LABEL_INSET = NODE_WIDTH + 6;
 

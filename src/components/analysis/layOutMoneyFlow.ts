@@ -47,6 +47,7 @@ export function layOutMoneyFlow(
     .nodeWidth(NODE_WIDTH)
     .nodePadding(NODE_GAP)
     .nodeSort(null)
+    .iterations(0)
     .extent([
       [0, NODE_GAP / 2],
       [width, height - NODE_GAP / 2],

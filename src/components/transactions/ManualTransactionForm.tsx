@@ -12,14 +12,12 @@ import type { CurrencyCode } from '../../types/primitives';
 import type { Transaction } from '../../types/transaction';
 import { AccountField } from '../accounts/AccountField';
 import { CategoryField } from '../categories/CategoryField';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { bindField } from '../forms/bindField';
 import { DateField } from '../forms/DateField';
+import { DirectionControl } from '../forms/DirectionControl';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { LargeAmountField } from '../forms/LargeAmountField';
-
-const DIRECTIONS = ['expense', 'income'] as const;
 
 interface Props {
   title: string;
@@ -45,7 +43,7 @@ export function ManualTransactionForm({
   const form = useSchemaForm(
     {
       accountId: accounts[0].id,
-      direction: DIRECTIONS[transaction && transaction.amountMinor > 0 ? 1 : 0],
+      isIncome: (transaction?.amountMinor ?? 0) > 0,
       magnitude: transaction
         ? formatAmountInput({ ...transaction, amountMinor: Math.abs(transaction.amountMinor) })
         : '',
@@ -57,7 +55,7 @@ export function ManualTransactionForm({
     values =>
       z.object({
         accountId: z.string(),
-        direction: z.enum(DIRECTIONS),
+        isIncome: z.boolean(),
         magnitude: schemas.buildPositiveAmount(getCurrency(values.accountId)),
         counterpartyName: schemas.requiredText,
         purpose: z.string().trim(),
@@ -69,17 +67,14 @@ export function ManualTransactionForm({
     <FormScreen
       {...screenProps}
       form={form}
-      onSave={({ accountId, direction, magnitude, ...fields }) =>
+      onSave={({ accountId, isIncome, magnitude, ...fields }) =>
         onSave(accountId, {
           ...fields,
-          amountMinor: direction === 'income' ? magnitude : -magnitude,
+          amountMinor: isIncome ? magnitude : -magnitude,
         })
       }
     >
-      <SegmentedControl
-        {...bindField(form, 'direction')}
-        options={DIRECTIONS.map(value => ({ value, label: t(`manual.directions.${value}`) }))}
-      />
+      <DirectionControl {...bindField(form, 'isIncome')} />
       <LargeAmountField
         form={form}
         name="magnitude"
@@ -91,7 +86,7 @@ export function ManualTransactionForm({
         form={form}
         name="counterpartyName"
         nextName="purpose"
-        label={t(`manual.counterparty.${form.watch('direction')}`)}
+        label={t(`manual.counterparty.${form.watch('isIncome') ? 'income' : 'expense'}`)}
         maxLength={MAX_NAME_LENGTH}
       />
       <FormTextField

@@ -7,7 +7,7 @@ export function useTransactionTile({
   categoryId,
   hasSplits,
   isTransfer,
-}: Pick<Transaction, 'categoryId' | 'hasSplits' | 'isTransfer'>): IconTileProps {
+}: Pick<Transaction, 'categoryId' | 'isTransfer'> & { hasSplits?: boolean }): IconTileProps {
   const { icon, tint } = useCategoryAppearance()(categoryId);
   if (isTransfer) {
     return { icon: 'arrow-left-right', tint: PALETTE.grey };

@@ -37,12 +37,13 @@ export const CREATE_ACCOUNTS = [
     WHERE id = new.id;
   END`,
   `CREATE TABLE balance_snapshots (
+    id INTEGER PRIMARY KEY,
     account_id TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
     date TEXT NOT NULL,
     balance_minor INTEGER NOT NULL,
-    last_transaction_id INTEGER NOT NULL,
-    PRIMARY KEY (account_id, date)
+    last_transaction_id INTEGER NOT NULL
   ) STRICT`,
+  'CREATE INDEX balance_snapshots_by_account ON balance_snapshots (account_id, date)',
   `CREATE TABLE holdings (
     account_id TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
     name TEXT NOT NULL,

@@ -4,6 +4,7 @@ import { CREATE_ACCOUNTS } from './003-accounts';
 import { CREATE_CATEGORIES } from './004-categories';
 import { CREATE_TRANSACTIONS } from './005-transactions';
 import { CREATE_PAYMENTS } from './006-payments';
+import { CREATE_CONTRACTS } from './007-contracts';
 
 /**
  * The statements of each migration. `PRAGMA user_version` counts those that were applied.
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_CATEGORIES,
   CREATE_TRANSACTIONS,
   CREATE_PAYMENTS,
+  CREATE_CONTRACTS,
 ];

@@ -16,3 +16,12 @@ export function sumByFlow<Key>(totals: readonly LineTotal<Key>[]): FlowTotals {
     transfer: sumAmounts(selectFlow(totals, 'transfer')),
   };
 }
+
+/** Returns the total whose slice of a pie contains `turn`, a clockwise fraction from the top. */
+export function findSliceAt<Key>(
+  totals: readonly LineTotal<Key>[],
+  turn: number,
+): LineTotal<Key> | undefined {
+  const sumMinor = sumAmounts(totals);
+  return totals.find((_total, index) => sumAmounts(totals.slice(0, index + 1)) / sumMinor > turn);
+}

@@ -3,7 +3,7 @@ import { sumAmounts } from '../money';
 import { selectFlow } from './flowTotals';
 
 const MAX_SOURCE_COUNT = 3;
-const MAX_TARGET_COUNT = 7;
+const MAX_TARGET_COUNT = 6;
 
 /** One band of the money-flow diagram. `amountMinor` is a magnitude. */
 export type FlowBand = { amountMinor: number } & (

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../types/primitives';
 import type { EntrySource, StatementEntry } from '../../types/statement';
 import type { Booking } from '../../types/transaction';
+import { normaliseText } from '../text';
 
 /** An entry that the bank has not dated gets the date `today`. */
 export function buildBooking(entry: StatementEntry, source: EntrySource, today: IsoDate): Booking {
@@ -32,4 +33,12 @@ export function getBookingTitle(
   booking: Pick<Booking, 'counterpartyName' | 'purpose' | 'bookingText'>,
 ): string {
   return booking.counterpartyName || booking.purpose || booking.bookingText || '';
+}
+
+/** Banks often extend a name on booking, for example by the branch or the town. */
+export function isSameCounterpartyName(left: string, right: string): boolean {
+  const [shorterName, longerName] = [left, right]
+    .map(normaliseText)
+    .sort((first, second) => first.length - second.length);
+  return shorterName === '' ? longerName === '' : longerName.startsWith(shorterName);
 }

@@ -1,7 +1,6 @@
 import type { Booking, Transaction } from '../../types/transaction';
 import { countDaysBetween } from '../dates';
-import { normaliseText } from '../text';
-import { getBookingTitle } from './booking';
+import { getBookingTitle, isSameCounterpartyName } from './booking';
 
 const MAX_SETTLEMENT_DAYS = 10;
 
@@ -18,14 +17,6 @@ function getDayDistance(left: Booking, right: Booking): number {
   return Math.abs(countDaysBetween(left.bookingDate, right.bookingDate));
 }
 
-/** Banks often extend the name on booking, for example by the branch or the town. */
-function hasSameCounterparty(left: Booking, right: Booking): boolean {
-  const [shorterName, longerName] = [left, right]
-    .map(booking => normaliseText(getBookingTitle(booking)))
-    .sort((first, second) => first.length - second.length);
-  return shorterName === '' ? longerName === '' : longerName.startsWith(shorterName);
-}
-
 const isUnchanged: PairCriterion = (pending, candidate) =>
   candidate.status === 'pending' &&
   pending.amountMinor === candidate.amountMinor &&
@@ -36,7 +27,7 @@ const isUnchanged: PairCriterion = (pending, candidate) =>
 const isPossibleSuccessor: PairCriterion = (pending, candidate) =>
   Math.sign(pending.amountMinor) === Math.sign(candidate.amountMinor) &&
   getDayDistance(pending, candidate) <= MAX_SETTLEMENT_DAYS &&
-  hasSameCounterparty(pending, candidate);
+  isSameCounterpartyName(getBookingTitle(pending), getBookingTitle(candidate));
 
 const isEqualSuccessor: PairCriterion = (pending, candidate) =>
   pending.amountMinor === candidate.amountMinor && isPossibleSuccessor(pending, candidate);

@@ -12,6 +12,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { QueryScreen } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { SkeletonList } from '../../components/common/Skeleton';
+import { OverdraftWarnings } from '../../components/insights/OverdraftWarnings';
 import { RefreshResults } from '../../components/logins/RefreshResults';
 import { RefreshTrigger } from '../../components/logins/RefreshTrigger';
 import { getLastUpdate, selectActiveAccounts } from '../../domain/accounts';
@@ -79,6 +80,7 @@ function Overview({ accounts, groups, conversion }: OverviewProps): ReactElement
       {!isOnline && <OfflineBanner updatedAt={updatedAt} />}
       <RefreshResults />
       <NetTotalCard accounts={activeAccounts} conversion={conversion} />
+      <OverdraftWarnings onPress={() => navigate('Contracts')} />
       <QuickActions />
       {buildGroupSections(groups, activeAccounts).map(section => (
         <AccountSection key={section.group?.id ?? ''} section={section} conversion={conversion} />

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Headline } from '../../components/common/Headline';
 import { MenuButton } from '../../components/common/MenuSheet';
 import { Screen, type ScreenLayoutProps } from '../../components/common/Screen';
+import { ReconciliationStatus } from '../../components/insights/ReconciliationStatus';
 import { TransactionList } from '../../components/transactions/TransactionList';
 import { useTransactionActions } from '../../components/transactions/useTransactionActions';
 import { useBankRefreshControl } from '../../hooks/useBankRefreshControl';
@@ -102,6 +103,7 @@ export function TransactionsScreen({ route }: ScreenProps<'Transactions'>): Reac
           account && (
             <Headline>
               <BalanceHeadline account={account} />
+              <ReconciliationStatus account={account} />
             </Headline>
           )
         }

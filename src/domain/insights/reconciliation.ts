@@ -1,0 +1,63 @@
+import type { DateRange, IsoDate } from '../../types/primitives';
+import type { Transaction, TransactionId } from '../../types/transaction';
+import { sumAmounts } from '../money';
+
+export interface BalanceSnapshot {
+  date: IsoDate;
+  balanceMinor: number;
+  /** The highest ID that was stored when the bank reported the balance. */
+  lastTransactionId: TransactionId;
+}
+
+export type BookedAmount = Pick<Transaction, 'id' | 'bookingDate' | 'amountMinor'>;
+
+export type Reconciliation =
+  | { status: 'unchecked' | 'matched' }
+  /** `missingMinor` is the sum of the bookings that Kontor lacks. */
+  | ({ status: 'gap'; missingMinor: number } & DateRange);
+
+/**
+ * Returns the balance minus the bookings that it includes. It is the same for all snapshots unless
+ * a booking is missing. A balance includes what was stored by then. Of the bookings stored later it
+ * normally includes those of earlier days; the other two results cover an import that completes
+ * the snapshot's own day, and a card entry that the bank booked late under an earlier date.
+ */
+function listOffsets(snapshot: BalanceSnapshot, bookings: readonly BookedAmount[]): number[] {
+  const inclusionRules = [
+    (date: IsoDate) => date < snapshot.date,
+    (date: IsoDate) => date <= snapshot.date,
+    () => false,
+  ];
+  return inclusionRules.map(
+    includesDate =>
+      snapshot.balanceMinor -
+      sumAmounts(
+        bookings.filter(
+          ({ id, bookingDate }) => id <= snapshot.lastTransactionId || includesDate(bookingDate),
+        ),
+      ),
+  );
+}
+
+/** Checks that `bookings` lead from the first to the last of `snapshots`, which are in date order. */
+export function reconcileBalances(
+  snapshots: readonly BalanceSnapshot[],
+  bookings: readonly BookedAmount[],
+): Reconciliation {
+  if (snapshots.length < 2) {
+    return { status: 'unchecked' };
+  }
+  const firstOffsets = listOffsets(snapshots[0], bookings);
+  const lastOffsets = listOffsets(snapshots[snapshots.length - 1], bookings);
+  if (lastOffsets.some(offset => firstOffsets.includes(offset))) {
+    return { status: 'matched' };
+  }
+  const offsets = snapshots.map(snapshot => listOffsets(snapshot, bookings)[0]);
+  const startIndex = offsets.lastIndexOf(firstOffsets[0]);
+  return {
+    status: 'gap',
+    missingMinor: lastOffsets[0] - firstOffsets[0],
+    startDate: snapshots[startIndex].date,
+    endDate: snapshots[offsets.indexOf(lastOffsets[0], startIndex)].date,
+  };
+}
