@@ -38,7 +38,7 @@ export function listPlannedItems(
   endDate: IsoDate,
 ): ExpectedItem[] {
   const { kind: origin, accountId, transfer } = payment;
-  const { name, iban } = transfer.counterparty;
+  const { name, iban = null } = transfer.counterparty;
   const amountMinor = -transfer.amountMinor;
   const isBookedToday = todaysPayments.some(
     booked =>

@@ -11,6 +11,7 @@ import { addDays, countDaysBetween } from '../../domain/dates';
 import {
   buildPendingItem,
   listContractItems,
+  listPlannedItems,
   mergeExpectedItems,
 } from '../../domain/insights/expectedItems';
 import {
