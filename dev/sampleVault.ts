@@ -1,4 +1,5 @@
 import { insertGroup, listGroups } from '../src/database/groupRepository';
+import { listLogins } from '../src/database/loginRepository';
 import type { AppServices } from '../src/platform/appServices';
 import { addAccounts } from '../src/services/accounts/manageAccounts';
 import { insertStarterData } from '../src/services/categories/insertStarterData';
@@ -9,6 +10,8 @@ import {
 } from '../src/services/context';
 import { connectLogin } from '../src/services/logins/connectLogin';
 import type { PromptQueue } from '../src/services/logins/promptQueue';
+import { resolveLanguage } from '../src/services/preferences/preferences';
+import { syncLogin } from '../src/services/sync/syncLogin';
 import { createVault } from '../src/services/vault/createVault';
 import type { AccountType } from '../src/types/account';
 import type { Language } from '../src/types/primitives';
@@ -72,6 +75,9 @@ async function addSampleAccounts(context: UnlockedContext, language: Language): 
     EVERYDAY_ACCOUNT_TYPES.includes(type) ? everydayGroup.id : savingsGroup.id;
 
   await connectBank(context, BANK_PROFILES.musterbank.code, getHouseholdGroupId);
+  // Reconciliation needs a second balance.
+  const [firstLogin] = await listLogins(context.database);
+  await syncLogin(context, firstLogin.id);
   await connectBank(context, BANK_PROFILES.nordbank.code, getHouseholdGroupId);
   await connectBank(context, BANK_PROFILES.buergerbank.code, () => clubGroup.id);
   await addAccounts(context.database, [
@@ -89,7 +95,7 @@ async function addSampleAccounts(context: UnlockedContext, language: Language): 
 /** Does what a new user would: sets a password, connects the fake banks and enables biometrics. */
 export async function createSampleVault(services: AppServices): Promise<void> {
   const context = createAppContext(services);
-  const language = services.deviceLocale.getLanguageTag().startsWith('de') ? 'de' : 'en';
+  const language = resolveLanguage('system', services.deviceLocale.getLanguageTag());
   context.promptQueue.subscribe(() => answerPrompts(context.promptQueue));
   await createVault(context, SAMPLE_PASSWORD, database => insertStarterData(database, language));
   try {

@@ -1,5 +1,5 @@
 import { createInstance, type TFunction } from 'i18next';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, ConsoleMessage, Page } from 'playwright-core';
 import { GERMAN_RESOURCES } from '../../src/i18n/locales/de';
 import { ENGLISH_RESOURCES } from '../../src/i18n/locales/en';
 import { FILLED_PARAMETER, FUNCTIONS_PATH } from '../devEnvironment';
@@ -27,12 +27,21 @@ export interface AppPage extends UserActions {
   consoleErrors: string[];
 }
 
+/**
+ * Chromium logs each failed request, although the app handles failures of the functions, and
+ * victory-native passes a phone's accessibility property to the DOM.
+ */
+function isForeignError(message: ConsoleMessage): boolean {
+  return (
+    message.location().url.includes(FUNCTIONS_PATH) || message.text().includes('accessibilityHint')
+  );
+}
+
 function collectConsoleErrors(page: Page): string[] {
   const consoleErrors: string[] = [];
   page.on('pageerror', error => consoleErrors.push(error.stack ?? error.message));
   page.on('console', message => {
-    // Chromium logs each failed request, although the app handles failures of the functions.
-    if (message.type() === 'error' && !message.location().url.includes(FUNCTIONS_PATH)) {
+    if (message.type() === 'error' && !isForeignError(message)) {
       consoleErrors.push(message.text());
     }
   });

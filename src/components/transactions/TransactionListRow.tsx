@@ -36,7 +36,7 @@ export const TransactionListRow = memo(function SwipeableRow({
   const actionNames = [...SWIPE_ACTIONS.map(action => action.name), 'select' as const];
 
   // FlashList reuses a row for another transaction, which must not inherit an open swipe.
-  useEffect(() => swipeableRef.current?.reset(), [item.id]);
+  useEffect(() => swipeableRef.current?.reset(), [item.id, isSelecting]);
 
   function runSwipeAction(name: SwipeActionName): void {
     swipeableRef.current?.close();

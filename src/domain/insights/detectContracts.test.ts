@@ -81,6 +81,10 @@ describe('detectContracts', () => {
     ]);
   });
 
+  it('does not take regular cash withdrawals for a contract', async () => {
+    expect(await detectFrom(THREE_MONTHS, { bookingText: 'BARGELDAUSZAHLUNG' })).toEqual([]);
+  });
+
   it('reports a price rise', async () => {
     const [contract] = await detectFrom([...THREE_MONTHS, ['2027-03-22', -4499]]);
 

@@ -2,7 +2,7 @@ import type { Contract, Payment } from '../../types/contract';
 import { groupBy } from '../../utils/collections';
 import { createTimeSlicer } from '../../utils/scheduling';
 import { normaliseText } from '../text';
-import { getBookingTitle } from '../transactions/booking';
+import { CASH_WITHDRAWAL_PATTERN, getBookingTitle, getFullText } from '../transactions/booking';
 import { findAdjacentPayment, findSeries, type Series } from './findSeries';
 import { getScheduledDate, inferSchedule } from './schedule';
 
@@ -81,5 +81,7 @@ export async function detectContracts(payments: readonly Payment[]): Promise<Con
       await slicer.yieldToEventLoop();
     }
   }
-  return contracts;
+  return contracts.filter(
+    contract => !CASH_WITHDRAWAL_PATTERN.test(getFullText(contract.payments[0])),
+  );
 }

@@ -12,7 +12,7 @@ import { sumAmounts } from '../money';
 /** Reaches past the next monthly salary. */
 export const FORECAST_DAY_COUNT = 40;
 
-const DAYS_SHOWN_AFTER_PAYDAY = 5;
+const DAYS_SHOWN_AFTER_PAYDAY = 4;
 const SPENDING_TYPES: AccountType[] = ['current', 'creditCard', 'cash', 'paypal'];
 
 export interface ForecastInput {

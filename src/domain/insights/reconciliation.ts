@@ -1,5 +1,6 @@
 import type { DateRange, IsoDate } from '../../types/primitives';
 import type { Transaction, TransactionId } from '../../types/transaction';
+import { isBankDay } from '../bankCalendar';
 import { sumAmounts } from '../money';
 
 export interface BalanceSnapshot {
@@ -51,6 +52,11 @@ export function reconcileBalances(
   const lastOffsets = listOffsets(snapshots[snapshots.length - 1], bookings);
   if (lastOffsets.some(offset => firstOffsets.includes(offset))) {
     return { status: 'matched' };
+  }
+  if (!isBankDay(snapshots[snapshots.length - 1].date)) {
+    // The balance of a closing day can include bookings that are listed only on the next bank day.
+    const earlierResult = reconcileBalances(snapshots.slice(0, -1), bookings);
+    return earlierResult.status === 'gap' ? earlierResult : { status: 'unchecked' };
   }
   const offsets = snapshots.map(snapshot => listOffsets(snapshot, bookings)[0]);
   const startIndex = offsets.lastIndexOf(firstOffsets[0]);

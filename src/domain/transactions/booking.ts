@@ -3,6 +3,11 @@ import type { EntrySource, StatementEntry } from '../../types/statement';
 import type { Booking } from '../../types/transaction';
 import { normaliseText } from '../text';
 
+type BookingTexts = Pick<Booking, 'counterpartyName' | 'purpose' | 'bookingText'>;
+
+/** Matches the result of `getFullText`. */
+export const CASH_WITHDRAWAL_PATTERN = /bargeld|barauszahlung|geldautomat|\bga nr/;
+
 /** An entry that the bank has not dated gets the date `today`. */
 export function buildBooking(entry: StatementEntry, source: EntrySource, today: IsoDate): Booking {
   const bookingDate = entry.bookingDate ?? entry.valueDate ?? today;
@@ -29,9 +34,7 @@ export function buildBooking(entry: StatementEntry, source: EntrySource, today: 
 }
 
 /** Fees, interest and card entries often have no counterparty; their text names them instead. */
-export function getBookingTitle(
-  booking: Pick<Booking, 'counterpartyName' | 'purpose' | 'bookingText'>,
-): string {
+export function getBookingTitle(booking: BookingTexts): string {
   return booking.counterpartyName || booking.purpose || booking.bookingText || '';
 }
 
@@ -41,4 +44,9 @@ export function isSameCounterpartyName(left: string, right: string): boolean {
     .map(normaliseText)
     .sort((first, second) => first.length - second.length);
   return shorterName === '' ? longerName === '' : longerName.startsWith(shorterName);
+}
+
+/** Returns all texts of a booking, normalised. */
+export function getFullText({ counterpartyName, purpose, bookingText }: BookingTexts): string {
+  return normaliseText(`${counterpartyName} ${purpose} ${bookingText ?? ''}`);
 }

@@ -1,7 +1,7 @@
 import type { Account, AccountType } from '../../types/account';
 import type { Transaction, TransactionId } from '../../types/transaction';
 import { countDaysBetween } from '../dates';
-import { normaliseText } from '../text';
+import { CASH_WITHDRAWAL_PATTERN, getFullText } from './booking';
 
 /** The longest time between the two sides of a transfer between own accounts. */
 export const MAX_TRANSFER_DAYS = 5;
@@ -13,7 +13,7 @@ const FUNDING_PATTERNS: Partial<Record<AccountType, { debit: RegExp; credit: Reg
     credit: /ausgleich|abrechnung|lastschrift|einzug|ihre zahlung/,
   },
   paypal: { debit: /paypal/, credit: /bankgutschrift|bank deposit/ },
-  cash: { debit: /bargeld|auszahlung|geldautomat|\bga nr/, credit: /abhebung|withdrawal/ },
+  cash: { debit: CASH_WITHDRAWAL_PATTERN, credit: /abhebung|withdrawal/ },
 };
 
 export const FUNDED_ACCOUNT_TYPES = Object.keys(FUNDING_PATTERNS);
@@ -22,11 +22,6 @@ export const FUNDED_ACCOUNT_TYPES = Object.keys(FUNDING_PATTERNS);
 export interface TransferCandidate {
   debit: Transaction;
   credit: Transaction;
-}
-
-function getFullText(transaction: Transaction): string {
-  const { counterpartyName, purpose, bookingText } = transaction;
-  return normaliseText(`${counterpartyName} ${purpose} ${bookingText ?? ''}`);
 }
 
 function isTransferPair(

@@ -66,6 +66,12 @@ describe('reconcileAccount', () => {
     expect(await reconcile()).toEqual({ status: 'matched' });
   });
 
+  it('waits for the next bank day before it reports a difference on a weekend', async () => {
+    await storeFetch('2027-03-20', 90000, []);
+
+    expect(await reconcile()).toEqual({ status: 'unchecked' });
+  });
+
   it('accepts a late card entry that is dated before the first balance', async () => {
     await storeFetch('2027-03-16', 95093, [{ bookingDate: '2027-02-27', amountMinor: -300 }]);
 

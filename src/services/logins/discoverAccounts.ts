@@ -1,4 +1,4 @@
-import { listAccounts, updateAccount } from '../../database/accountRepository';
+import { listAccounts, updateAccount, type NewAccount } from '../../database/accountRepository';
 import type { Database } from '../../database/database';
 import type { Dialog } from '../../fints/dialog/dialog';
 import { isSameAccount } from '../../fints/dialog/userParameters';
@@ -11,7 +11,7 @@ import type { UnlockedContext } from '../context';
 
 export interface DiscoveredAccount extends Omit<BankAccount, 'productName'> {
   name: string;
-  /** The stored account with the same bank code, number and subaccount. */
+  /** Set if the account is already stored. */
   storedAccountId: string | null;
   /** Whether a login already fetches it, as a partner's login does with a joint account. */
   isConnected: boolean;
@@ -26,6 +26,20 @@ export function getAccountReference(account: Account): AccountReference {
   return { bankCode: bankCode ?? '', number: number ?? '', subaccount, iban, bic };
 }
 
+/** An account that was kept by hand so far has no bank code and number, but may have the IBAN. */
+function findStoredAccount(
+  storedAccounts: Account[],
+  account: Omit<BankAccount, 'productName'>,
+): Account | undefined {
+  return (
+    storedAccounts.find(stored => isSameAccount(getAccountReference(stored), account)) ??
+    storedAccounts.find(
+      ({ number, iban, currency }) =>
+        number === null && iban !== null && iban === account.iban && currency === account.currency,
+    )
+  );
+}
+
 export async function discoverAccounts(
   { database, bankDirectory }: Pick<UnlockedContext, 'database' | 'bankDirectory'>,
   dialog: Dialog,
@@ -33,9 +47,7 @@ export async function discoverAccounts(
   const bankAccounts = await fetchAccounts(dialog);
   const storedAccounts = await listAccounts(database);
   return bankAccounts.map(({ productName, ...account }) => {
-    const stored = storedAccounts.find(candidate =>
-      isSameAccount(getAccountReference(candidate), account),
-    );
+    const stored = findStoredAccount(storedAccounts, account);
     return {
       ...account,
       name: stored?.name ?? (productName || dialog.session.bankName),
@@ -46,7 +58,7 @@ export async function discoverAccounts(
   });
 }
 
-/** An account that remained from a removed login is reconnected and keeps its history and group. */
+/** A stored account without a login is connected, and keeps its history and group. */
 export function storeAccounts(
   database: Database,
   login: LoginDetails,
@@ -54,15 +66,26 @@ export function storeAccounts(
 ): Promise<void> {
   const connection = { loginId: login.id, bankName: login.bankName, isManual: false };
   return database.runAtomically(async scope => {
-    const newAccounts = selection.filter(account => account.storedAccountId === null);
-    await addAccounts(
-      scope,
-      newAccounts.map(account => ({ ...account, ...connection })),
-    );
-    for (const { storedAccountId, isConnected } of selection) {
-      if (storedAccountId !== null && !isConnected) {
-        await updateAccount(scope, storedAccountId, { ...connection, isArchived: false });
+    const newAccounts: NewAccount[] = [];
+    // Two subaccounts can share the IBAN of one stored account; only the first continues it.
+    const continuedIds = new Set<string>();
+    for (const account of selection.filter(({ isConnected }) => !isConnected)) {
+      const { storedAccountId, bankCode, number, subaccount, bic, holderName } = account;
+      if (storedAccountId === null || continuedIds.has(storedAccountId)) {
+        newAccounts.push({ ...account, ...connection });
+      } else {
+        continuedIds.add(storedAccountId);
+        await updateAccount(scope, storedAccountId, {
+          ...connection,
+          bankCode,
+          number,
+          subaccount,
+          bic,
+          holderName,
+          isArchived: false,
+        });
       }
     }
+    await addAccounts(scope, newAccounts);
   });
 }

@@ -8,6 +8,7 @@ import {
   selectAllAccounts,
 } from '../../../test/helpers/bankContext';
 import { decodeLatin1, encodeLatin1 } from '../../../test/helpers/scriptedBank';
+import { createAccount } from '../../../test/helpers/testData';
 import { listAccounts } from '../../database/accountRepository';
 import { getLogin, listLogins, updateLogin } from '../../database/loginRepository';
 import { changeTanMethod, listLoginSummaries, reenterPin, removeLogin } from './manageLogins';
@@ -31,6 +32,18 @@ describe('connectLogin', () => {
     await connectFakeLogin(context, { testLogin: TEST_LOGINS.standard });
 
     expect(countMessages('+4+HKIDN')).toBe(1);
+  });
+
+  it('continues an account that was kept by hand instead of counting it twice', async () => {
+    const { iban } = FAKE_ACCOUNTS.current;
+    const { id } = await createAccount(context, { iban, isManual: true });
+
+    await connectFakeLogin(context);
+
+    const accounts = await listAccounts(context.database);
+    expect(accounts.filter(account => account.iban === iban)).toMatchObject([
+      { id, isManual: false, balanceMinor: bank.getBalance(FAKE_ACCOUNTS.current) },
+    ]);
   });
 
   it('logs in again with the typed PIN after a slow selection', async () => {
