@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from './useConfirmation';
 
@@ -12,6 +12,15 @@ export function useDiscardGuard(hasUnsavedInput: boolean): (navigate?: () => voi
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const isSavedRef = useRef(false);
+
+  // A saved form can stay below the next screen, and be edited again on return.
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        isSavedRef.current = false;
+      }),
+    [navigation],
+  );
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const mayLeave =

@@ -16,6 +16,13 @@ import { BankLoginScreen } from '../screens/logins/BankLoginScreen';
 import { BankSearchScreen } from '../screens/logins/BankSearchScreen';
 import { LoginDetailScreen } from '../screens/logins/LoginDetailScreen';
 import { LoginsScreen } from '../screens/logins/LoginsScreen';
+import { OrdersScreen } from '../screens/payments/OrdersScreen';
+import { PaymentFormScreen } from '../screens/payments/PaymentFormScreen';
+import { PaymentResultScreen } from '../screens/payments/PaymentResultScreen';
+import { PaymentReviewScreen } from '../screens/payments/PaymentReviewScreen';
+import { PlannedPaymentsScreen } from '../screens/payments/PlannedPaymentsScreen';
+import { ReceiveMoneyScreen } from '../screens/payments/ReceiveMoneyScreen';
+import { ScanGiroCodeScreen } from '../screens/payments/ScanGiroCodeScreen';
 import { RuleEditorScreen } from '../screens/rules/RuleEditorScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
@@ -58,6 +65,14 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="NewTransaction" component={NewTransactionScreen} />
       <Stack.Screen name="EditTransaction" component={EditTransactionScreen} />
       <Stack.Screen name="SplitEditor" component={SplitEditorScreen} />
+
+      <Stack.Screen name="PaymentForm" component={PaymentFormScreen} />
+      <Stack.Screen name="PaymentReview" component={PaymentReviewScreen} />
+      <Stack.Screen name="PaymentResult" component={PaymentResultScreen} />
+      <Stack.Screen name="Orders" component={OrdersScreen} />
+      <Stack.Screen name="PlannedPayments" component={PlannedPaymentsScreen} />
+      <Stack.Screen name="ScanGiroCode" component={ScanGiroCodeScreen} />
+      <Stack.Screen name="ReceiveMoney" component={ReceiveMoneyScreen} />
 
       <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
       <Stack.Screen name="ArrangeCategories" component={ArrangeCategoriesScreen} />

@@ -2,6 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountType } from './account';
 import type { Bank } from './bank';
+import type { PaymentTemplate } from './paymentTemplate';
+import type { PlannedKind } from './plannedPayment';
+import type { Timestamp } from './primitives';
 import type { RuleCondition } from './rule';
 import type { TransactionFilter, TransactionId } from './transaction';
 
@@ -52,6 +55,15 @@ export type AppStackParameters = {
   NewTransaction: { accountId?: string } | undefined;
   EditTransaction: { transactionId: TransactionId };
   SplitEditor: { transactionId: TransactionId };
+
+  /** A new `scannedAt` restarts an open form with `template`. */
+  PaymentForm: { template: PaymentTemplate; draftId?: string; scannedAt?: Timestamp };
+  PaymentReview: { orderId: string; isAboveForm?: boolean };
+  PaymentResult: { orderId: string };
+  Orders: undefined;
+  PlannedPayments: { kind: PlannedKind };
+  ScanGiroCode: { template: PaymentTemplate } | undefined;
+  ReceiveMoney: { accountId: string };
 
   CategoryEditor: { categoryId?: string } | undefined;
   ArrangeCategories: undefined;

@@ -12,7 +12,7 @@ import { ListRow } from '../common/ListRow';
 
 export function AccountActions({ account }: { account: Account }): ReactElement {
   const { id: accountId, iban, isArchived, loginId } = account;
-  const { t } = useTranslation(['accounts', 'common', 'logins']);
+  const { t } = useTranslation(['accounts', 'common', 'logins', 'payments']);
   const { navigate } = useNavigation();
   const { clipboard } = useAppContext();
   const [editAccount] = useEditAccountMutation();
@@ -40,6 +40,15 @@ export function AccountActions({ account }: { account: Account }): ReactElement 
 
   return (
     <ListCard>
+      {iban !== null && account.currency === 'EUR' && account.holderName !== null && (
+        <ListRow
+          icon="qr-code"
+          tint={PALETTE.green}
+          title={t('payments:receive.title')}
+          subtitle={t('payments:receive.subtitle')}
+          onPress={() => navigate('ReceiveMoney', { accountId })}
+        />
+      )}
       {iban !== null && (
         <ListRow
           icon="copy"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../hooks/useStore';
 import { createStyleHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -29,11 +30,18 @@ function QuickAction({ icon, label, onPress, isDisabled }: ActionProps): ReactEl
 }
 
 export function QuickActions(): ReactElement {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'payments']);
+  const isOnline = useIsOnline();
   const styles = useStyles();
   const { navigate } = useNavigation();
   return (
     <View style={styles.row}>
+      <QuickAction
+        icon="send"
+        label={t('payments:send')}
+        isDisabled={!isOnline}
+        onPress={() => navigate('PaymentForm', { template: { kind: 'transfer' } })}
+      />
       <QuickAction
         icon="list"
         label={t('quickActions.transactions')}

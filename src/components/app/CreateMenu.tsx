@@ -1,26 +1,76 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { PALETTE } from '../../constants/colours';
-import { MenuSheet } from '../common/MenuSheet';
-import type { SheetState } from '../common/Sheet';
+import type { FormKind } from '../../types/paymentTemplate';
+import { ListCard } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Sheet, type SheetState } from '../common/Sheet';
+import { FeatureTile, GridTile } from '../payments/MenuTiles';
+import { ORDER_TILES } from '../payments/orderAppearance';
+
+const GRID_KINDS = ['instant', 'scheduled', 'standing', 'internal', 'batch', 'foreign'] as const;
 
 /** The menu of the tab bar's centre button. */
 export function CreateMenu(sheetState: SheetState): ReactElement {
-  const { t } = useTranslation(['common', 'transactions']);
-  const navigation = useNavigation();
+  const { t } = useTranslation(['payments', 'common', 'transactions']);
+  const { navigate } = useNavigation();
+  const chosenActionRef = useRef<(() => void) | null>(null);
+
+  function runAfterClosing(action: () => void): void {
+    chosenActionRef.current = action;
+    sheetState.onClose();
+  }
+
+  function runChosenAction(): void {
+    chosenActionRef.current?.();
+    chosenActionRef.current = null;
+  }
+
+  const openForm = (kind: FormKind): void =>
+    runAfterClosing(() => navigate('PaymentForm', { template: { kind } }));
+
   return (
-    <MenuSheet
-      {...sheetState}
-      title={t('create')}
-      items={[
-        {
-          title: t('transactions:manual.addCash'),
-          icon: 'banknote',
-          tint: PALETTE.amber,
-          onPress: () => navigation.navigate('NewTransaction'),
-        },
-      ]}
-    />
+    <Sheet {...sheetState} title={t('common:create')} onHidden={runChosenAction}>
+      <View style={styles.features}>
+        <FeatureTile
+          icon="send"
+          title={t('kinds.transfer')}
+          subtitle={t('menu.transferHint')}
+          onPress={() => openForm('transfer')}
+        />
+        <FeatureTile
+          isAccent
+          icon="scan-line"
+          title={t('scan.title')}
+          subtitle={t('menu.scanHint')}
+          onPress={() => runAfterClosing(() => navigate('ScanGiroCode'))}
+        />
+      </View>
+      <View style={styles.grid}>
+        {GRID_KINDS.map(kind => (
+          <GridTile
+            key={kind}
+            {...ORDER_TILES[kind]}
+            title={t(`menu.${kind}`)}
+            onPress={() => openForm(kind)}
+          />
+        ))}
+      </View>
+      <ListCard>
+        <ListRow
+          icon="banknote"
+          tint={PALETTE.amber}
+          title={t('transactions:manual.addCash')}
+          onPress={() => runAfterClosing(() => navigate('NewTransaction'))}
+        />
+      </ListCard>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  features: { flexDirection: 'row', gap: 12 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -106,6 +106,11 @@ export function listMonthIntervals({ monthIntervals }: ScheduleLimits): number[]
   return monthIntervals ?? COMMON_MONTH_INTERVALS;
 }
 
+export function listMonthDays({ monthDays }: ScheduleLimits): number[] {
+  const numberedDays = Array.from({ length: MAX_NUMBERED_DAY }, (_, index) => index + 1);
+  return monthDays ?? [...numberedDays, LAST_DAY_OF_MONTH];
+}
+
 export function isSameSchedule(first: Schedule, second: Schedule): boolean {
   return (
     first.firstDate === second.firstDate &&

@@ -15,6 +15,7 @@ import { SkeletonList } from '../../components/common/Skeleton';
 import { OverdraftWarnings } from '../../components/insights/OverdraftWarnings';
 import { RefreshResults } from '../../components/logins/RefreshResults';
 import { RefreshTrigger } from '../../components/logins/RefreshTrigger';
+import { UnknownOrdersBanner } from '../../components/payments/UnknownOrdersBanner';
 import { getLastUpdate, selectActiveAccounts } from '../../domain/accounts';
 import { buildGroupSections } from '../../domain/groups';
 import { useBankRefreshControl } from '../../hooks/useBankRefreshControl';
@@ -78,6 +79,7 @@ function Overview({ accounts, groups, conversion }: OverviewProps): ReactElement
       refreshControl={refreshControl}
     >
       {!isOnline && <OfflineBanner updatedAt={updatedAt} />}
+      <UnknownOrdersBanner />
       <RefreshResults />
       <NetTotalCard accounts={activeAccounts} conversion={conversion} />
       <OverdraftWarnings onPress={() => navigate('Contracts')} />

@@ -6,12 +6,13 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { ORDER_TILES } from '../../components/payments/orderAppearance';
 import { PALETTE } from '../../constants/colours';
 import { useAppDispatch } from '../../hooks/useStore';
 import { lockApp } from '../../store/thunks/vaultThunks';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['common', 'accounts', 'logins', 'rules', 'settings']);
+  const { t } = useTranslation(['common', 'accounts', 'logins', 'payments', 'rules', 'settings']);
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   return (
@@ -26,6 +27,25 @@ export function MoreScreen(): ReactElement {
         />
       }
     >
+      <Section title={t('payments:title')}>
+        <ListCard>
+          <ListRow
+            icon="send"
+            title={t('payments:orders.title')}
+            onPress={() => navigate('Orders')}
+          />
+          <ListRow
+            {...ORDER_TILES.standing}
+            title={t('payments:planned.standing.title')}
+            onPress={() => navigate('PlannedPayments', { kind: 'standing' })}
+          />
+          <ListRow
+            {...ORDER_TILES.scheduled}
+            title={t('payments:planned.scheduled.title')}
+            onPress={() => navigate('PlannedPayments', { kind: 'scheduled' })}
+          />
+        </ListCard>
+      </Section>
       <Section title={t('more.organise')}>
         <ListCard>
           <ListRow

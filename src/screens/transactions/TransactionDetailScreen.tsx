@@ -12,6 +12,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { QueryScreen } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { RepaymentButton } from '../../components/payments/RepaymentButton';
 import { AnnotationCard, ReviewBanner } from '../../components/transactions/AnnotationCard';
 import { CategoryCard } from '../../components/transactions/CategoryCard';
 import { TransactionFacts } from '../../components/transactions/TransactionFacts';
@@ -73,6 +74,7 @@ export function TransactionDetailScreen({
             {transaction.needsReview && <ReviewBanner transactionId={transactionId} />}
             <CategoryCard {...detail} />
             <AnnotationCard transaction={transaction} />
+            <RepaymentButton transaction={transaction} />
             <TransactionFacts {...detail} />
             {earlierItems.length > 0 && (
               <Section title={t('detail.earlier')}>
