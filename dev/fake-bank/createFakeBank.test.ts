@@ -1,3 +1,4 @@
+import { createDiagnosticLog } from '../../src/domain/diagnosticLog';
 import { isValidIban } from '../../src/domain/iban';
 import { sumAmounts } from '../../src/domain/money';
 import { createClientState } from '../../src/fints/dialog/clientState';
@@ -32,6 +33,7 @@ function createSession(bank, bankId, { userId, pin } = TEST_LOGINS.standard) {
     prompts: createAnsweringPrompts(),
     transport: bank.transport,
     clock: createInstantClock(),
+    log: createDiagnosticLog(Date.now),
   };
 }
 

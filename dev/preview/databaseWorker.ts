@@ -3,7 +3,7 @@ import { expose, proxy } from 'comlink';
 import type { DatabaseDriver } from '../../src/platform/databaseDriver';
 import { createWasmConnection } from '../sqlite/wasmConnection';
 
-const DATABASE_PATH = '/kontor.db';
+const DATABASE_PATHS = { primary: '/kontor.db', secondary: '/kontor-secondary.db' };
 
 // The browser grants synchronous access to its private file system (OPFS) only to workers.
 const initialisation = initialiseSqlite().then(async sqlite => {
@@ -14,18 +14,19 @@ const initialisation = initialiseSqlite().then(async sqlite => {
 });
 
 const databaseDriver: DatabaseDriver = {
-  async open(key) {
+  async open(key, slot = 'primary') {
     const { sqlite } = await initialisation;
     const database = new sqlite.oo1.DB({
-      filename: DATABASE_PATH,
+      filename: DATABASE_PATHS[slot],
       vfs: 'multipleciphers-opfs-sahpool',
     });
     return proxy(createWasmConnection(database, key));
   },
 
-  async remove() {
+  async remove(slot = 'primary') {
     const { filePool } = await initialisation;
-    await filePool.wipeFiles();
+    filePool.unlink(DATABASE_PATHS[slot]);
+    filePool.unlink(`${DATABASE_PATHS[slot]}-journal`);
   },
 };
 

@@ -21,15 +21,16 @@ let sqliteLoading: Promise<OpenFile> | undefined;
 
 /** The driver for tests and benchmarks: an SQLCipher file at the absolute `filePath`. */
 export function createNodeDatabaseDriver(filePath: string): DatabaseDriver {
+  const filePaths = { primary: filePath, secondary: `${filePath}.secondary` };
   return {
-    async open(key) {
+    async open(key, slot = 'primary') {
       sqliteLoading ??= loadSqlite();
       const openFile = await sqliteLoading;
-      return createWasmConnection(openFile(filePath), key);
+      return createWasmConnection(openFile(filePaths[slot]), key);
     },
-    async remove() {
-      fs.rmSync(filePath, { force: true });
-      fs.rmSync(`${filePath}-journal`, { force: true });
+    async remove(slot = 'primary') {
+      fs.rmSync(filePaths[slot], { force: true });
+      fs.rmSync(`${filePaths[slot]}-journal`, { force: true });
     },
   };
 }

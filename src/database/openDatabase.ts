@@ -1,5 +1,5 @@
 import { KontorError } from '../domain/errors';
-import type { DatabaseDriver } from '../platform/databaseDriver';
+import type { DatabaseDriver, DatabaseSlot } from '../platform/databaseDriver';
 import { createDatabase, type OpenDatabase } from './database';
 import { migrateDatabase } from './migrateDatabase';
 import { markInterruptedOrders } from './orderRepository';
@@ -7,10 +7,14 @@ import { markInterruptedOrders } from './orderRepository';
 const PAGE_CACHE_KIB = 32 * 1024;
 
 /** Opens and migrates the database. Rejects with `unlock.wrongPassword` if `key` does not fit. */
-export async function openDatabase(driver: DatabaseDriver, key: Uint8Array): Promise<OpenDatabase> {
+export async function openDatabase(
+  driver: DatabaseDriver,
+  key: Uint8Array,
+  slot?: DatabaseSlot,
+): Promise<OpenDatabase> {
   let database: OpenDatabase | undefined;
   try {
-    database = createDatabase(await driver.open(key));
+    database = createDatabase(await driver.open(key, slot));
     await database.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await database.execute('PRAGMA foreign_keys = ON');
     // Temporary files would not be encrypted.

@@ -1,6 +1,6 @@
 import type { Database } from './database';
 
-type SettingName = 'defaultCurrency' | 'fileKey';
+type SettingName = 'defaultCurrency' | 'fileKey' | 'lastBackupAt';
 
 export async function findSetting(database: Database, name: SettingName): Promise<string | null> {
   const [row] = await database.execute<{ value: string }>(

@@ -14,6 +14,12 @@ describe('decodeText', () => {
     expect(decodeText(Buffer.from(text, encoding))).toBe(text);
   });
 
+  it('reads Windows-1252 that resembles no language', () => {
+    const text = `ß${'x'.repeat(90)}`;
+
+    expect(decodeText(Buffer.from(text, 'latin1'))).toBe(text);
+  });
+
   it.each(['utf8', 'utf16le'])('removes the byte order mark of %s', encoding => {
     expect(decodeText(Buffer.from('\ufeff5 €', encoding))).toBe('5 €');
   });

@@ -18,10 +18,10 @@ function getEncodingSample(bytes: Uint8Array): Uint8Array {
   return bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
 }
 
-/** chardet lists UTF-8 only where it fits, but ranks it below Latin-1 if there are few umlauts. */
-function selectEncoding(bytes: Uint8Array): string | undefined {
+/** chardet lists UTF-8 only where it fits. Its ranking is unreliable if there are few umlauts. */
+function selectEncoding(bytes: Uint8Array): string {
   const candidates = analyse(getEncodingSample(bytes)).map(match => match.name);
-  return candidates.includes('UTF-8') ? 'UTF-8' : candidates[0];
+  return candidates.includes('UTF-8') ? 'UTF-8' : 'windows-1252';
 }
 
 export function decodeText(source: TextSource): string {

@@ -38,3 +38,19 @@ export function mapInSlices<Item, Result>(
 ): Promise<Result[]> {
   return createSlicedMapper(items.length, options)(items, mapItem);
 }
+
+/** Returns a function to await after each step of asynchronous work, with its item count. */
+export function createProgressCounter(
+  totalCount: number,
+  options: ProgressOptions,
+): (itemCount: number) => Promise<void> {
+  const slicer = createTimeSlicer();
+  let completedCount = 0;
+  return async itemCount => {
+    completedCount += itemCount;
+    if (slicer.isSliceExpired()) {
+      options.onProgress?.(completedCount / totalCount);
+      await slicer.yieldToEventLoop();
+    }
+  };
+}

@@ -27,8 +27,8 @@ function createTestDriver(databasePath) {
   const driver = createNodeDatabaseDriver(databasePath);
   return {
     ...driver,
-    async open(key) {
-      const connection = await driver.open(key);
+    async open(key, slot) {
+      const connection = await driver.open(key, slot);
       await connection.execute('PRAGMA synchronous = OFF');
       return connection;
     },

@@ -22,7 +22,10 @@ export interface EntryPage {
   returnCode: ReturnCode;
 }
 
-function getPageOffset({ dialog, order }: JobContext, layout: QueryLayout): number {
+export function getPageOffset(
+  { dialog, order }: JobContext,
+  layout: Pick<QueryLayout, 'touchdown'>,
+): number {
   const touchdown = getText(order, layout.touchdown);
   const offset = touchdown ? dialog.touchdownOffsets.get(touchdown) : 0;
   if (offset === undefined) {
@@ -31,7 +34,7 @@ function getPageOffset({ dialog, order }: JobContext, layout: QueryLayout): numb
   return offset;
 }
 
-function issueTouchdown({ state, dialog }: JobContext, offset: number): ReturnCode {
+export function issueTouchdown({ state, dialog }: JobContext, offset: number): ReturnCode {
   const touchdown = state.createId('PAGE');
   dialog.touchdownOffsets.set(touchdown, offset);
   return ['3040', 'Es liegen weitere Informationen vor.', touchdown];

@@ -4,6 +4,7 @@ import { CARD_JOBS } from './cardJobs';
 import { DEPOT_JOBS } from './depotJobs';
 import { HELD_ORDER_JOBS } from './heldOrderJobs';
 import type { Job } from './job';
+import { STATEMENT_JOBS } from './statementJobs';
 import { TRANSACTION_JOBS } from './transactionJobs';
 import { TRANSFER_JOBS } from './transferJobs';
 
@@ -14,6 +15,7 @@ const JOBS: Job[] = [
   ...DEPOT_JOBS,
   ...TRANSFER_JOBS,
   ...HELD_ORDER_JOBS,
+  ...STATEMENT_JOBS,
 ];
 
 export function listJobs(bank: BankProfile): Job[] {

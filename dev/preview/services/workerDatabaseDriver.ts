@@ -5,14 +5,14 @@ import type { DatabaseDriver } from '../../../src/platform/databaseDriver';
 export function createWorkerDatabaseDriver(): DatabaseDriver {
   const remoteDriver = wrap<DatabaseDriver>(new Worker('/databaseWorker.js', { type: 'module' }));
   return {
-    async open(key) {
-      const connection = await remoteDriver.open(key);
+    async open(key, slot) {
+      const connection = await remoteDriver.open(key, slot);
       return {
         execute: (sql, parameters) => connection.execute(sql, parameters),
         changeKey: newKey => connection.changeKey(newKey),
         close: () => connection.close(),
       };
     },
-    remove: () => remoteDriver.remove(),
+    remove: slot => remoteDriver.remove(slot),
   };
 }

@@ -5,6 +5,7 @@ import { CREATE_CATEGORIES } from './004-categories';
 import { CREATE_TRANSACTIONS } from './005-transactions';
 import { CREATE_PAYMENTS } from './006-payments';
 import { CREATE_CONTRACTS } from './007-contracts';
+import { CREATE_STATEMENTS } from './008-statements';
 
 /**
  * The statements of each migration. `PRAGMA user_version` counts those that were applied.
@@ -18,4 +19,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_TRANSACTIONS,
   CREATE_PAYMENTS,
   CREATE_CONTRACTS,
+  CREATE_STATEMENTS,
 ];

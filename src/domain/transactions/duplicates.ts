@@ -27,7 +27,10 @@ function getOccurrenceKey(booking: ComparableBooking): string {
 }
 
 function buildCandidate(booking: ComparableBooking): Candidate {
-  const reduceText = (text: string): string => normaliseText(text).replace(/[^a-z0-9]/g, '');
+  const reduceText = (text: string): string =>
+    normaliseText(text)
+      .replace(/€/g, 'eur')
+      .replace(/[^a-z0-9]/g, '');
   return {
     booking,
     name: reduceText(booking.counterpartyName),

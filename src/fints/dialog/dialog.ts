@@ -52,6 +52,7 @@ export class Dialog {
     job: SegmentDefinition<Values>,
     values: NoInfer<Values>,
     result: SegmentDefinition<Result>,
+    handlePage?: (pageResults: NoInfer<Result>[]) => Promise<void>,
   ): Promise<Result[]> {
     const results: Result[] = [];
     let touchdown: string | undefined;
@@ -62,6 +63,7 @@ export class Dialog {
       if (pageResults.length === 0 && !hasReturnCode(response, executed, noEntries, moreData)) {
         throw createSyntaxError(`response to ${job.code} has no ${result.code}`);
       }
+      await handlePage?.(pageResults);
       results.push(...pageResults);
 
       const continuation = findReturnCode(response, moreData);

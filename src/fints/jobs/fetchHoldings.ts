@@ -1,8 +1,8 @@
 import { readMt535, type DepotStatement } from '../../formats/mt535/readMt535';
+import { concatenateBytes } from '../../utils/concatenateBytes';
 import type { Dialog } from '../dialog/dialog';
 import { HIWPD, HKWPD } from '../segments/depot';
 import type { AccountReference } from '../segments/groups';
-import { concatenateBytes } from '../syntax/concatenateBytes';
 
 export type DepotHoldings = Pick<DepotStatement, 'holdings' | 'total'>;
 

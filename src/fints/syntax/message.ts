@@ -1,6 +1,6 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { KontorError } from '../../domain/errors';
-import { concatenateBytes } from './concatenateBytes';
+import { concatenateBytes } from '../../utils/concatenateBytes';
 import { parseSegments } from './parseSegments';
 import type { Segment } from './segment';
 import { serialiseSegments } from './serialiseSegments';

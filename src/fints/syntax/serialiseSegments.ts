@@ -1,6 +1,6 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { KontorError } from '../../domain/errors';
-import { concatenateBytes } from './concatenateBytes';
+import { concatenateBytes } from '../../utils/concatenateBytes';
 import type { Element, Member, Segment, SegmentContent } from './segment';
 
 function removeTrailing<Item>(items: Item[], isEmpty: (item: Item) => boolean): Item[] {

@@ -53,13 +53,18 @@ function buildParties(entry: StatementEntry): string {
 function buildEntry(entry: StatementEntry): string {
   const purposeLines = collapseWhitespace(entry.purpose).match(PURPOSE_LINE_PATTERN) ?? [];
   const originalAmount = entry.originalAmount && buildAmountElement('Amt', entry.originalAmount);
+  // A shortened reference would no longer be unique, so one that does not fit is left out.
+  const { bankReference = '' } = entry;
   return buildElement('Ntry', [
     buildAmountElement('Amt', entry),
     buildDirection(entry.amountMinor),
     buildTextElement('Sts/Cd', entry.status === 'booked' ? 'BOOK' : 'PDNG'),
     buildTextElement('BookgDt/Dt', entry.bookingDate),
     buildTextElement('ValDt/Dt', entry.valueDate),
-    buildReference('AcctSvcrRef', entry.bankReference),
+    buildTextElement(
+      'AcctSvcrRef',
+      bankReference.length <= MAX_REFERENCE_LENGTH ? bankReference : '',
+    ),
     '<BkTxCd/>',
     buildElement('NtryDtls/TxDtls', [
       buildElement('Refs', [

@@ -3,7 +3,7 @@ import { isSQLCipher, open, type DB } from '@op-engineering/op-sqlite';
 import type { DatabaseConnection, DatabaseDriver, SqlRow, SqlValue } from '../databaseDriver';
 import { createDataDirectory, DATA_DIRECTORY, removePath } from './dataDirectory';
 
-const DATABASE_NAME = 'kontor.db';
+const DATABASE_NAMES = { primary: 'kontor.db', secondary: 'kontor-secondary.db' };
 const FILE_SUFFIXES = ['-journal', '-shm', '-wal', ''];
 const KEY_BYTE_COUNT = 32;
 
@@ -40,19 +40,21 @@ function createConnection(database: DB): DatabaseConnection {
 }
 
 export const deviceDatabaseDriver: DatabaseDriver = {
-  async open(key) {
+  async open(key, slot = 'primary') {
     // Without SQLCipher, op-sqlite ignores the key and writes plaintext.
     if (!isSQLCipher()) {
       throw new Error('op-sqlite has no cipher; op-sqlite.sqlcipher must be true in package.json');
     }
     const encryptionKey = formatRawKey(key);
     await createDataDirectory();
-    return createConnection(open({ name: DATABASE_NAME, location: DATA_DIRECTORY, encryptionKey }));
+    return createConnection(
+      open({ name: DATABASE_NAMES[slot], location: DATA_DIRECTORY, encryptionKey }),
+    );
   },
 
-  async remove() {
+  async remove(slot = 'primary') {
     for (const suffix of FILE_SUFFIXES) {
-      await removePath(`${DATA_DIRECTORY}/${DATABASE_NAME}${suffix}`);
+      await removePath(`${DATA_DIRECTORY}/${DATABASE_NAMES[slot]}${suffix}`);
     }
   },
 };

@@ -7,6 +7,7 @@ import {
   type NewAccount,
 } from '../../database/accountRepository';
 import type { Database } from '../../database/database';
+import { listStatements } from '../../database/statementRepository';
 import type { Account } from '../../types/account';
 import type { UnlockedContext } from '../context';
 import { redetectTransfers } from '../transactions/detectTransfers';
@@ -44,9 +45,17 @@ export function editAccount(
 }
 
 /** Deletes the account with everything that belongs to it. */
-export function removeAccount({ database }: UnlockedContext, accountId: string): Promise<void> {
-  return database.runAtomically(async scope => {
+export async function removeAccount(
+  { database, fileStore }: UnlockedContext,
+  accountId: string,
+): Promise<void> {
+  const statements = await database.runAtomically(async scope => {
+    const accountStatements = await listStatements(scope, accountId);
     await deleteAccount(scope, accountId);
     await redetectTransfers(scope);
+    return accountStatements;
   });
+  for (const { fileRef } of statements) {
+    await fileStore.remove(fileRef);
+  }
 }

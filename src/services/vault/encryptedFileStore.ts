@@ -3,6 +3,7 @@ import { KEY_BYTE_COUNT } from '../../constants/security';
 import { findSetting, saveSetting } from '../../database/settingsRepository';
 import type { FileStore } from '../../platform/fileStore';
 import type { UnlockedContext } from '../context';
+import { SLOT_FILE_NAME } from './databaseSlot';
 import { SALT_FILE_NAME } from './vaultKey';
 
 type FileContext = Pick<UnlockedContext, 'database' | 'crypto' | 'fileStore'>;
@@ -20,6 +21,10 @@ function loadFileKey({ database, crypto }: FileContext): Promise<Uint8Array> {
   });
 }
 
+export async function listUserFiles(fileStore: FileStore): Promise<string[]> {
+  return (await fileStore.list()).filter(name => ![SALT_FILE_NAME, SLOT_FILE_NAME].includes(name));
+}
+
 /** Returns the store for the user's files, such as statements and key files. */
 export function getEncryptedFileStore(context: FileContext): FileStore {
   const { crypto, fileStore } = context;
@@ -32,6 +37,6 @@ export function getEncryptedFileStore(context: FileContext): FileStore {
       return sealedData && crypto.decrypt(await loadFileKey(context), sealedData);
     },
     remove: name => fileStore.remove(name),
-    list: async () => (await fileStore.list()).filter(name => name !== SALT_FILE_NAME),
+    list: () => listUserFiles(fileStore),
   };
 }

@@ -9,7 +9,8 @@ export async function eraseVault(context: AppContext): Promise<void> {
   await keystore.removeKey();
   // Without the salt the rest is unreadable, so an interruption from here on leaks nothing.
   await fileStore.remove(SALT_FILE_NAME);
-  await databaseDriver.remove();
+  await databaseDriver.remove('primary');
+  await databaseDriver.remove('secondary');
   for (const name of await fileStore.list()) {
     await fileStore.remove(name);
   }

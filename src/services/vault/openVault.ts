@@ -2,11 +2,13 @@ import { openDatabase } from '../../database/openDatabase';
 import { hasErrorCode, KontorError } from '../../domain/errors';
 import type { BiometricPrompt } from '../../platform/keystore';
 import type { AppContext } from '../context';
+import { getActiveSlot } from './databaseSlot';
 import { clearFailures, limitPasswordAttempts } from './lockout';
 import { deriveVaultKey } from './vaultKey';
 
 async function openVaultWithKey(context: AppContext, key: Uint8Array): Promise<void> {
-  context.session.setVault({ database: await openDatabase(context.databaseDriver, key), key });
+  const database = await openDatabase(context.databaseDriver, key, await getActiveSlot(context));
+  context.session.setVault({ database, key });
 }
 
 export function openVaultWithPassword(context: AppContext, password: string): Promise<void> {
