@@ -1,57 +1,52 @@
-import type { CategoryTotal, LineTotal } from '../types/analysis';
+import type { CategoryTotal } from '../types/analysis';
 import type { CurrencyConversion } from '../types/exchangeRate';
-import type { IsoDate } from '../types/primitives';
 import type { TransactionFilter } from '../types/transaction';
 import type { Database } from './database';
-import { buildFilterSql, type LineTable } from './transactionFilterSql';
+import { buildFilterSql } from './transactionFilterSql';
 
-function buildFlow(table: LineTable): string {
-  return `CASE WHEN is_transfer THEN 'transfer'
-    WHEN ${table}.amount_minor > 0 THEN 'income' ELSE 'expense' END`;
-}
+const SOURCE = 'transactions INDEXED BY transactions_by_category';
 
-/** Split lines replace their transaction. */
-function sumLines<Key>(
-  database: Database,
-  filter: TransactionFilter,
-  conversion: CurrencyConversion,
-  buildKey: (table: LineTable) => string,
-): Promise<LineTotal<Key>[]> {
-  const { source, transactionCondition, buildLineCondition, buildConvertedAmount, parameters } =
-    buildFilterSql(filter, conversion);
-  return database.execute(
-    `SELECT key, flow, coalesce(sum(amount), 0) AS amountMinor,
-       count(*) AS transactionCount, count(*) - count(amount) AS unconvertedCount
-     FROM (
-       SELECT ${buildKey('transactions')} AS key, ${buildFlow('transactions')} AS flow,
-         ${buildConvertedAmount('transactions')} AS amount
-       FROM ${source}
-       WHERE NOT has_splits AND ${transactionCondition} AND ${buildLineCondition('transactions')}
-       UNION ALL
-       SELECT ${buildKey('splits')} AS key, ${buildFlow('splits')} AS flow,
-         sum(${buildConvertedAmount('splits')})
-       FROM ${source} CROSS JOIN splits ON transaction_id = id
-       WHERE has_splits AND ${transactionCondition} AND ${buildLineCondition('splits')}
-       GROUP BY id, key, flow
-     )
-     GROUP BY key, flow ORDER BY abs(amountMinor) DESC`,
-    parameters,
-  );
-}
+/** Must equal the expression in that index. */
+const FLOW = `CASE WHEN has_splits THEN 'split' WHEN is_transfer THEN 'transfer'
+  WHEN transactions.amount_minor > 0 THEN 'income' ELSE 'expense' END`;
 
+/** Naming every category and flow lets SQLite seek to the dates and group without sorting. */
+const CATEGORY_CONDITIONS = ['IN (SELECT id FROM categories)', 'IS NULL'];
+
+/** Split lines replace their transaction. The largest magnitude comes first. */
 export function sumByCategory(
   database: Database,
-  filter: TransactionFilter,
+  { flow, ...filter }: TransactionFilter,
   conversion: CurrencyConversion,
 ): Promise<CategoryTotal[]> {
-  return sumLines(database, filter, conversion, table => `${table}.category_id`);
-}
-
-/** The key is the first day of the month. */
-export function sumByMonth(
-  database: Database,
-  filter: TransactionFilter,
-  conversion: CurrencyConversion,
-): Promise<LineTotal<IsoDate>[]> {
-  return sumLines(database, filter, conversion, () => "substr(booking_date, 1, 8) || '01'");
+  const { transactionCondition, buildLineCondition, buildConvertedAmount, bindValue, parameters } =
+    buildFilterSql(filter, conversion);
+  const flows = flow ? bindValue(flow) : "'expense', 'income', 'transfer'";
+  const amount = buildConvertedAmount('transactions');
+  const wholeTransactions = CATEGORY_CONDITIONS.map(
+    categoryCondition => `SELECT category_id, ${FLOW} AS flow,
+        sum(${amount}), count(*), count(${amount})
+      FROM ${SOURCE}
+      WHERE category_id ${categoryCondition} AND ${FLOW} IN (${flows})
+        AND ${transactionCondition} AND ${buildLineCondition('transactions')}
+      GROUP BY category_id, flow`,
+  );
+  const lineSum = `sum(${buildConvertedAmount('splits')})`;
+  const splitTransactions = `SELECT splits.category_id,
+      iif(is_transfer, 'transfer', iif(splits.amount_minor > 0, 'income', 'expense')) AS line_flow,
+      ${lineSum}, 1, ${lineSum} IS NOT NULL
+    FROM ${SOURCE} CROSS JOIN splits ON transaction_id = id
+    WHERE transactions.category_id IS NULL AND ${FLOW} = 'split'
+      AND ${transactionCondition} AND ${buildLineCondition('splits')}
+    GROUP BY id, splits.category_id, line_flow`;
+  return database.execute(
+    `WITH parts (category_id, flow, amount, row_count, converted_count) AS (
+       ${[...wholeTransactions, splitTransactions].join(' UNION ALL ')}
+     )
+     SELECT category_id AS categoryId, flow, coalesce(sum(amount), 0) AS amountMinor,
+       sum(row_count) AS transactionCount, sum(row_count - converted_count) AS unconvertedCount
+     FROM parts WHERE flow IN (${flows})
+     GROUP BY category_id, flow ORDER BY abs(amountMinor) DESC`,
+    parameters,
+  );
 }

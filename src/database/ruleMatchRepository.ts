@@ -3,10 +3,19 @@ import type { RuleCondition } from '../types/rule';
 import type { Transaction, TransactionId } from '../types/transaction';
 import type { Database } from './database';
 import { buildFieldPattern } from './searchPatterns';
+import { defineTable } from './table';
 
 export type RuleAssignment = Pick<Transaction, 'id' | 'categoryId' | 'ruleId'>;
 
 export type RuleSubject = RuleAssignment & { searchText: string; amountMinor: number };
+
+const subjectTable = defineTable<RuleSubject>('transactions', {
+  id: 'value',
+  categoryId: 'value',
+  ruleId: 'value',
+  searchText: 'value',
+  amountMinor: 'value',
+});
 
 /** Counts in SQL, so that the editor need not load the transactions on each keystroke. */
 export async function countRuleMatches(
@@ -36,10 +45,9 @@ export function listRuleSubjects(
   afterId: TransactionId,
   rowCount: number,
 ): Promise<RuleSubject[]> {
-  return database.execute(
-    `SELECT id, category_id AS categoryId, rule_id AS ruleId, search_text AS searchText,
-       amount_minor AS amountMinor
-     FROM transactions WHERE id > ? AND NOT is_manual_category ORDER BY id LIMIT ?`,
+  return subjectTable.selectRows(
+    database,
+    'WHERE id > ? AND NOT is_manual_category ORDER BY id LIMIT ?',
     [afterId, rowCount],
   );
 }

@@ -1,4 +1,4 @@
-import type { SqlRow, SqlValue } from '../platform/databaseDriver';
+import type { SqlValue } from '../platform/databaseDriver';
 import { splitIntoChunks } from '../utils/collections';
 import type { Database } from './database';
 
@@ -27,11 +27,6 @@ function getColumnName(property: string): string {
   return property.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
-/** Returns `column_name AS columnName, …`. */
-export function buildSelectList(properties: readonly string[]): string {
-  return properties.map(property => `${getColumnName(property)} AS ${property}`).join(', ');
-}
-
 function encodeValue(value: unknown, kind: ColumnKind): SqlValue {
   if (value === null || kind === 'value') {
     return value as SqlValue;
@@ -46,25 +41,45 @@ function decodeValue(value: SqlValue, kind: ColumnKind): unknown {
   return kind === 'boolean' ? value === 1 : JSON.parse(String(value));
 }
 
-export function decodeRow<Row>(sqlRow: SqlRow, columnKinds: ColumnKinds<Row>): Row {
-  const row: Record<string, unknown> = {};
-  for (const property in columnKinds) {
-    row[property] = decodeValue(sqlRow[property], columnKinds[property]);
-  }
-  return row as Row;
+interface RowQuery<Row> {
+  columnKinds: ColumnKinds<Row>;
+  /** The SQL for properties that are not columns. */
+  expressions?: Partial<Record<keyof Row, string>>;
+  /** Everything after the select list, from `FROM` on. */
+  clauses: string;
+  parameters?: readonly SqlValue[];
+}
+
+/** Each row crosses from SQLite as one JSON array, which is faster than a value per column. */
+export async function queryRows<Row>(
+  database: Database,
+  { columnKinds, expressions, clauses, parameters }: RowQuery<Row>,
+): Promise<Row[]> {
+  const properties = Object.keys(columnKinds) as (keyof Row & string)[];
+  const selectList = properties.map(property => expressions?.[property] ?? getColumnName(property));
+  const results = await database.execute<{ json: string }>(
+    `SELECT json_array(${selectList.join(', ')}) AS json ${clauses}`,
+    parameters,
+  );
+  return results.map(({ json }) => {
+    const values: SqlValue[] = JSON.parse(json);
+    const row: Record<string, unknown> = {};
+    for (let index = 0; index < properties.length; index++) {
+      row[properties[index]] = decodeValue(values[index], columnKinds[properties[index]]);
+    }
+    return row as Row;
+  });
 }
 
 export function defineTable<Row>(tableName: string, columnKinds: ColumnKinds<Row>): Table<Row> {
   const properties = Object.keys(columnKinds) as (keyof Row & string)[];
-  const selectSql = `SELECT ${buildSelectList(properties)} FROM ${tableName}`;
-  // One JSON parameter crosses to the native side faster than thousands of bound values.
-  const insertSql = `INSERT INTO ${tableName} (${properties.map(getColumnName).join(', ')})
-    SELECT ${properties.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
+  // One JSON parameter crosses to SQLite faster than thousands of bound values.
+  const insertSql = `WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(?))
+    INSERT INTO ${tableName} (${properties.map(getColumnName).join(', ')})
+    SELECT ${properties.map((_, index) => `row ->> '$[${index}]'`).join(', ')} FROM new_rows`;
 
-  const selectRows: Table<Row>['selectRows'] = async (database, clauses, parameters) => {
-    const sqlRows = await database.execute(`${selectSql} ${clauses}`, parameters);
-    return sqlRows.map(sqlRow => decodeRow(sqlRow, columnKinds));
-  };
+  const selectRows: Table<Row>['selectRows'] = (database, clauses, parameters) =>
+    queryRows(database, { columnKinds, clauses: `FROM ${tableName} ${clauses}`, parameters });
 
   return {
     selectRows,

@@ -6,12 +6,12 @@ import type {
   TransactionSummary,
 } from '../types/transaction';
 import type { Database } from './database';
-import { buildSelectList, decodeRow, type ColumnKinds } from './table';
+import { queryRows, type ColumnKinds } from './table';
 import { buildFilterSql, type FilterSql, type LineTable } from './transactionFilterSql';
 
 export const PAGE_SIZE = 50;
 
-const STORED_COLUMNS = {
+const ITEM_COLUMNS: ColumnKinds<TransactionListItem> = {
   id: 'value',
   accountId: 'value',
   bookingDate: 'value',
@@ -25,10 +25,6 @@ const STORED_COLUMNS = {
   hasSplits: 'boolean',
   isTransfer: 'boolean',
   needsReview: 'boolean',
-} as const;
-
-const ITEM_COLUMNS: ColumnKinds<TransactionListItem> = {
-  ...STORED_COLUMNS,
   matchedMinor: 'value',
   convertedMinor: 'value',
 };
@@ -52,7 +48,7 @@ function buildWhereClause(filter: TransactionFilter, filterSql: FilterSql): stri
 }
 
 /** Returns up to `PAGE_SIZE` rows after `cursor`, newest first. */
-export async function listTransactionPage(
+export function listTransactionPage(
   database: Database,
   filter: TransactionFilter,
   conversion: CurrencyConversion,
@@ -63,16 +59,17 @@ export async function listTransactionPage(
   const cursorCondition = cursor
     ? `AND (booking_date, id) < (${bindValue(cursor.bookingDate)}, ${bindValue(cursor.id)})`
     : '';
-  const sqlRows = await database.execute(
-    `SELECT ${buildSelectList(Object.keys(STORED_COLUMNS))},
-       ${buildLineSum(filterSql, table => `${table}.amount_minor`)} AS matchedMinor,
-       ${buildLineSum(filterSql, filterSql.buildConvertedAmount)} AS convertedMinor
-     FROM ${filterSql.source}
-     WHERE ${buildWhereClause(filter, filterSql)} ${cursorCondition}
-     ORDER BY booking_date DESC, id DESC LIMIT ${PAGE_SIZE}`,
-    filterSql.parameters,
-  );
-  return sqlRows.map(sqlRow => decodeRow(sqlRow, ITEM_COLUMNS));
+  return queryRows<TransactionListItem>(database, {
+    columnKinds: ITEM_COLUMNS,
+    expressions: {
+      matchedMinor: buildLineSum(filterSql, table => `${table}.amount_minor`),
+      convertedMinor: buildLineSum(filterSql, filterSql.buildConvertedAmount),
+    },
+    clauses: `FROM ${filterSql.source}
+      WHERE ${buildWhereClause(filter, filterSql)} ${cursorCondition}
+      ORDER BY booking_date DESC, id DESC LIMIT ${PAGE_SIZE}`,
+    parameters: filterSql.parameters,
+  });
 }
 
 export async function summariseTransactions(

@@ -4,7 +4,7 @@ import { buildSearchText } from '../domain/transactions/searchText';
 import type { DateRange, IsoDate } from '../types/primitives';
 import type { Transaction, TransactionId } from '../types/transaction';
 import type { Database } from './database';
-import { buildSelectList, defineTable, JSON_LIST, type ColumnKinds } from './table';
+import { defineTable, JSON_LIST, type ColumnKinds } from './table';
 
 export type TransactionFields = Omit<Transaction, 'id'>;
 
@@ -41,15 +41,15 @@ const FIELD_COLUMNS: ColumnKinds<TransactionFields> = {
   note: 'value',
 };
 
-const COMPARED_PROPERTIES: (keyof ComparableBooking)[] = [
-  'bookingDate',
-  'amountMinor',
-  'currency',
-  'source',
-  'bankReference',
-  'counterpartyName',
-  'purpose',
-];
+const comparableTable = defineTable<ComparableBooking>('transactions', {
+  bookingDate: 'value',
+  amountMinor: 'value',
+  currency: 'value',
+  source: 'value',
+  bankReference: 'value',
+  counterpartyName: 'value',
+  purpose: 'value',
+});
 
 // SQLite assigns `id`, and `search_text` is only ever read by SQL.
 const readableTable = defineTable<Transaction>('transactions', { id: 'value', ...FIELD_COLUMNS });
@@ -95,9 +95,9 @@ export function listComparableBookings(
   accountId: string,
   { startDate, endDate }: DateRange,
 ): Promise<ComparableBooking[]> {
-  return database.execute(
-    `SELECT ${buildSelectList(COMPARED_PROPERTIES)} FROM transactions
-     WHERE account_id = ? AND status = 'booked' AND booking_date BETWEEN ? AND ?`,
+  return comparableTable.selectRows(
+    database,
+    "WHERE account_id = ? AND status = 'booked' AND booking_date BETWEEN ? AND ?",
     [accountId, startDate, endDate],
   );
 }
@@ -126,10 +126,11 @@ export function updateTransaction(
   changes: Partial<TransactionFields>,
 ): Promise<void> {
   return database.runAtomically(async scope => {
-    const searchText = buildSearchText({
+    const updated = {
       ...(await getTransaction(scope, transactionId)),
       ...changes,
-    });
+    };
+    const searchText = buildSearchText(updated, updated.note);
     await writableTable.updateRow(scope, transactionId, { ...changes, searchText });
   });
 }

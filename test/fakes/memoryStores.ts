@@ -1,4 +1,8 @@
-export function createMemoryFileStore() {
+import type { FileStore } from '../../src/platform/fileStore';
+import type { Keystore } from '../../src/platform/keystore';
+import type { KeyValueStore } from '../../src/platform/keyValueStore';
+
+export function createMemoryFileStore(): FileStore {
   const files = new Map();
   return {
     async put(name, content) {
@@ -12,7 +16,7 @@ export function createMemoryFileStore() {
   };
 }
 
-export function createMemoryKeyValueStore() {
+export function createMemoryKeyValueStore(): KeyValueStore {
   const items = new Map();
   return {
     getItem: async key => items.get(key) ?? null,
@@ -25,8 +29,8 @@ export function createMemoryKeyValueStore() {
   };
 }
 
-export function createMemoryKeystore() {
-  let storedKey = null;
+export function createMemoryKeystore(): Keystore {
+  let storedKey: Uint8Array | null = null;
   return {
     hasKey: async () => storedKey !== null,
     async saveKey(key) {

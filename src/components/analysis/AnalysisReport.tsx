@@ -72,7 +72,7 @@ export function AnalysisReport({ analysis, scope, chartRef }: Props): ReactEleme
           {flow && (
             <CategoryDonut
               totals={selectFlow(categoryTotals, flow)}
-              onSlicePress={total => openTransactions({ flow, categoryIds: [total.key] })}
+              onSlicePress={total => openTransactions({ flow, categoryIds: [total.categoryId] })}
             >
               <AppText variant="caption" colour="textSecondary">
                 {t(`centre.${flow}`)}

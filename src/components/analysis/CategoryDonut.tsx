@@ -45,7 +45,7 @@ export function CategoryDonut({ totals, onSlicePress, children }: Props): ReactE
           padAngle={totals.length > 1 ? 1.2 : 0}
           data={isEmpty ? [{ y: 1 }] : totals.map(total => ({ y: Math.abs(total.amountMinor) }))}
           colorScale={
-            isEmpty ? [colours.divider] : totals.map(total => getAppearance(total.key).tint)
+            isEmpty ? [colours.divider] : totals.map(total => getAppearance(total.categoryId).tint)
           }
           labels={() => null}
         />

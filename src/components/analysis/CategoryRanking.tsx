@@ -32,13 +32,13 @@ export function CategoryRanking({
   }
   return (
     <ListCard>
-      {totals.map(({ key, amountMinor, transactionCount }) => (
+      {totals.map(({ categoryId, amountMinor, transactionCount }) => (
         <ListRow
-          key={key ?? ''}
-          {...getAppearance(key)}
+          key={categoryId ?? ''}
+          {...getAppearance(categoryId)}
           isSingleLine
           subtitle={t('count', { count: transactionCount })}
-          onPress={() => onOpen({ flow, categoryIds: [key] })}
+          onPress={() => onOpen({ flow, categoryIds: [categoryId] })}
           trailing={
             <>
               <AmountText money={{ amountMinor: Math.abs(amountMinor), currency }} />

@@ -44,13 +44,19 @@ export const CREATE_TRANSACTIONS = [
     note TEXT NOT NULL,
     search_text TEXT NOT NULL
   ) STRICT`,
-  // Both indexes cover their queries: totals and searches never read the table.
+  // The indexes cover their queries: totals and searches never read the table.
   `CREATE INDEX transactions_by_date ON transactions (
     booking_date, id, has_splits, currency, amount_minor, account_id, category_id, is_transfer,
     status
   )`,
   `CREATE INDEX transactions_by_date_with_text ON transactions (
     booking_date, id, search_text, has_splits, currency, amount_minor, account_id
+  )`,
+  `CREATE INDEX transactions_by_category ON transactions (
+    category_id,
+    CASE WHEN has_splits THEN 'split' WHEN is_transfer THEN 'transfer'
+      WHEN amount_minor > 0 THEN 'income' ELSE 'expense' END,
+    booking_date, currency, amount_minor, account_id, is_transfer, has_splits
   )`,
   `CREATE INDEX transactions_by_account ON transactions (
     account_id, status, booking_date, amount_minor

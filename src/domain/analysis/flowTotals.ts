@@ -1,15 +1,12 @@
-import type { FlowTotals, LineTotal } from '../../types/analysis';
+import type { CategoryTotal, FlowTotals } from '../../types/analysis';
 import type { MoneyFlow } from '../../types/transaction';
 import { sumAmounts } from '../money';
 
-export function selectFlow<Key>(
-  totals: readonly LineTotal<Key>[],
-  flow: MoneyFlow,
-): LineTotal<Key>[] {
+export function selectFlow(totals: readonly CategoryTotal[], flow: MoneyFlow): CategoryTotal[] {
   return totals.filter(total => total.flow === flow);
 }
 
-export function sumByFlow<Key>(totals: readonly LineTotal<Key>[]): FlowTotals {
+export function sumByFlow(totals: readonly CategoryTotal[]): FlowTotals {
   return {
     income: sumAmounts(selectFlow(totals, 'income')),
     expense: sumAmounts(selectFlow(totals, 'expense')),
@@ -18,10 +15,10 @@ export function sumByFlow<Key>(totals: readonly LineTotal<Key>[]): FlowTotals {
 }
 
 /** Returns the total whose slice of a pie contains `turn`, a clockwise fraction from the top. */
-export function findSliceAt<Key>(
-  totals: readonly LineTotal<Key>[],
+export function findSliceAt(
+  totals: readonly CategoryTotal[],
   turn: number,
-): LineTotal<Key> | undefined {
+): CategoryTotal | undefined {
   const sumMinor = sumAmounts(totals);
   return totals.find((_total, index) => sumAmounts(totals.slice(0, index + 1)) / sumMinor > turn);
 }

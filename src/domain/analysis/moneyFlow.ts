@@ -16,7 +16,7 @@ function buildBands(totals: readonly CategoryTotal[], maxBandCount: number): Flo
     .filter(total => total.amountMinor !== 0)
     .map((total): FlowBand => ({
       kind: 'category',
-      categoryId: total.key,
+      categoryId: total.categoryId,
       amountMinor: Math.abs(total.amountMinor),
     }));
   if (bands.length <= maxBandCount) {

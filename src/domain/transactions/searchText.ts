@@ -1,4 +1,4 @@
-import type { Transaction } from '../../types/transaction';
+import type { Booking } from '../../types/transaction';
 import { formatDecimal } from '../money';
 import { normaliseText } from '../text';
 import { getBookingTitle } from './booking';
@@ -11,27 +11,16 @@ export const FIELD_TERMINATORS = { counterparty: '\t', purpose: '\n', iban: '\r'
 
 export type SearchField = keyof typeof FIELD_TERMINATORS;
 
-type SearchableTransaction = Pick<
-  Transaction,
-  | 'counterpartyName'
-  | 'purpose'
-  | 'bookingText'
-  | 'counterpartyIban'
-  | 'amountMinor'
-  | 'currency'
-  | 'note'
->;
-
-export function buildSearchText(transaction: SearchableTransaction): string {
+export function buildSearchText(booking: Booking, note = ''): string {
   return (
-    normaliseText(getBookingTitle(transaction)) +
+    normaliseText(getBookingTitle(booking)) +
     FIELD_TERMINATORS.counterparty +
-    normaliseText(transaction.purpose) +
+    normaliseText(booking.purpose) +
     FIELD_TERMINATORS.purpose +
-    normaliseText(transaction.counterpartyIban ?? '') +
+    normaliseText(booking.counterpartyIban ?? '') +
     FIELD_TERMINATORS.iban +
-    formatDecimal(transaction.amountMinor, transaction.currency, ',') +
-    (transaction.note && ` ${normaliseText(transaction.note)}`)
+    formatDecimal(booking.amountMinor, booking.currency, ',') +
+    (note && ` ${normaliseText(note)}`)
   );
 }
 

@@ -125,7 +125,7 @@ describe('for any transactions, splits and filters', () => {
       const { categoryTotals } = await loadAnalysis(database, filter);
 
       for (const slice of categoryTotals.filter(total => total.flow !== 'transfer')) {
-        const sliceFilter = { ...filter, flow: slice.flow, categoryIds: [slice.key] };
+        const sliceFilter = { ...filter, flow: slice.flow, categoryIds: [slice.categoryId] };
         const items = await listTransactionPage(database, sliceFilter, conversion);
         const summary = await summariseTransactions(database, sliceFilter, conversion);
 

@@ -1,7 +1,7 @@
-import { sumByCategory, sumByMonth } from '../../database/analysisRepository';
+import { sumByCategory } from '../../database/analysisRepository';
 import type { Database } from '../../database/database';
 import { sumByFlow } from '../../domain/analysis/flowTotals';
-import { containsDate, shiftPeriod, type Period } from '../../domain/periods';
+import { shiftPeriod, type Period } from '../../domain/periods';
 import type { Analysis, FlowTotals } from '../../types/analysis';
 import type { TransactionFilter } from '../../types/transaction';
 import { loadConversion } from '../rates/exchangeRates';
@@ -34,14 +34,10 @@ export async function loadTrend(
   const periods = Array.from({ length: TREND_PERIOD_COUNT }, (_, index) =>
     shiftPeriod(lastPeriod, index + 1 - TREND_PERIOD_COUNT),
   );
-  const dateRange = { startDate: periods[0].startDate, endDate: lastPeriod.endDate };
-  const monthTotals = await sumByMonth(
-    database,
-    { ...filter, dateRange },
-    await loadConversion(database),
+  return Promise.all(
+    periods.map(async period => {
+      const { flowTotals } = await loadAnalysis(database, { ...filter, dateRange: period });
+      return { period, ...flowTotals };
+    }),
   );
-  return periods.map(period => ({
-    period,
-    ...sumByFlow(monthTotals.filter(total => containsDate(period, total.key))),
-  }));
 }

@@ -31,7 +31,9 @@ export async function loadCategorySpending(
         ...category,
         period,
         currency: conversion.targetCurrency,
-        spentMinor: Math.abs(totals.find(total => total.key === category.id)?.amountMinor ?? 0),
+        spentMinor: Math.abs(
+          totals.find(total => total.categoryId === category.id)?.amountMinor ?? 0,
+        ),
         budgetMinor: category.budget && convertAmount(category.budget, conversion),
       });
     }

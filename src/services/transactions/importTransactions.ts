@@ -121,7 +121,7 @@ async function replacePendingEntries(
   for (const pair of pairs) {
     await settlePendingEntry(database, pair, findRule);
   }
-  if (origin === 'refresh') {
+  if (origin === 'refresh' && pairs.length < storedPending.length) {
     const vanished = storedPending.filter(pending => !pairs.some(pair => pair.pending === pending));
     await deleteTransactions(
       database,

@@ -9,7 +9,7 @@ export function buildNewTransaction(
   booking: Booking,
   findRule: RuleMatcher,
 ): NewTransaction {
-  const searchText = buildSearchText({ ...booking, note: '' });
+  const searchText = buildSearchText(booking);
   const rule = findRule(searchText, booking.amountMinor);
   return {
     ...booking,
