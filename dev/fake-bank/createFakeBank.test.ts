@@ -32,6 +32,7 @@ function createSession(bank, bankId, { userId, pin } = TEST_LOGINS.standard) {
     security: createPinTanProfile(pin),
     prompts: createAnsweringPrompts(),
     transport: bank.transport,
+    log: createDiagnosticLog(Date.now),
     clock: createInstantClock(),
     log: createDiagnosticLog(Date.now),
   };
