@@ -43,19 +43,22 @@ async function reviewAndSend() {
   await pressButton('Send');
 }
 
+async function confirmWithTan() {
+  await fillField('TAN', TEST_TAN);
+  await pressButton('Confirm');
+  await screen.findByText('Order sent');
+}
+
 describe('acceptance check 3', () => {
   it('shows the challenge of a transfer, and marks it as sent after the correct TAN', async () => {
-    const { context, prompts } = await createPaymentContext();
-    prompts.tan.mockImplementation(() => {});
+    const { context } = await createPaymentContext();
     await openForm(context, 'Transfer');
     await fillTransfer();
 
     await reviewAndSend();
     await screen.findByText(/Überweisung über 248,50 EUR/);
-    await fillField('TAN', TEST_TAN);
-    await pressButton('Confirm');
+    await confirmWithTan();
 
-    await screen.findByText('Order sent');
     expect(await listOrders(context.database)).toMatchObject([
       { status: 'sent', amountMinor: 248_50 },
     ]);
@@ -154,8 +157,8 @@ describe('the review', () => {
       fireEvent.press(button);
       fireEvent.press(button);
     });
+    await confirmWithTan();
 
-    await screen.findByText('Order sent');
     expect(bank.listExecutedOrders('HKCCS')).toHaveLength(1);
   });
 
@@ -216,8 +219,8 @@ describe('the other forms', () => {
     }
 
     await reviewAndSend();
+    await confirmWithTan();
 
-    await screen.findByText('Order sent');
     expect(bank.listBookedEntries(fakeAccount)).toMatchObject([{ amountMinor: -497_00 }]);
   });
 
@@ -227,8 +230,8 @@ describe('the other forms', () => {
     await fillField('Amount', '100');
 
     await reviewAndSend();
+    await confirmWithTan();
 
-    await screen.findByText('Order sent');
     expect(bank.listBookedEntries(FAKE_ACCOUNTS.savings)).toMatchObject([{ amountMinor: 100_00 }]);
   });
 
@@ -249,8 +252,8 @@ describe('the other forms', () => {
     }
 
     await reviewAndSend();
+    await confirmWithTan();
 
-    await screen.findByText('Order sent');
     expect(await listOrders(context.database)).toMatchObject([
       { amountMinor: 99_90, currency: 'USD' },
     ]);
@@ -264,8 +267,8 @@ describe('the other forms', () => {
     fireEvent.press(await screen.findByText('31'));
 
     await reviewAndSend();
+    await confirmWithTan();
 
-    await screen.findByText('Order sent');
     expect(await listPlannedPayments(context.database)).toMatchObject([
       { schedule: { firstDate: '2027-03-31', executionDay: 99 } },
     ]);
@@ -280,8 +283,8 @@ describe('the other forms', () => {
     await fillField('Amount', '300');
 
     await reviewAndSend();
+    await confirmWithTan();
 
-    await screen.findByText('Order sent');
     expect(await listPlannedPayments(context.database)).toMatchObject([
       { schedule: SCHEDULE, transfer: { amountMinor: 300_00 } },
     ]);
@@ -295,6 +298,7 @@ describe('the other forms', () => {
 
     await pressButton('Cancel this transfer');
     await pressButton('Delete at the bank');
+    await confirmWithTan();
     await pressButton('Done');
 
     expect(await screen.findByText('No scheduled transfers')).toBeOnTheScreen();

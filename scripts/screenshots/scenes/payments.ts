@@ -113,6 +113,8 @@ async function captureStandingOrders(app: SceneContext): Promise<void> {
   await captureText(app, t('payments:standing.fixedField'), 'standing-change');
   await pressButton(t('payments:form.reviewOrder'));
   await captureText(app, t('payments:standing.unlimited'), 'standing-review');
+  await page.context().setOffline(true);
+  await captureText(app, t('payments:review.offline'), 'offline');
 }
 
 async function captureOtherForms(app: SceneContext): Promise<void> {
@@ -120,9 +122,6 @@ async function captureOtherForms(app: SceneContext): Promise<void> {
   const { pressButton, fillField } = createUserActions(page);
   await openPaymentForm(app, t('payments:menu.internal'));
   await captureText(app, t('payments:fields.amount'), 'internal');
-  await pressButton(t('close'));
-  await openPaymentForm(app, t('payments:menu.foreign'));
-  await captureText(app, t('payments:foreign.account'), 'foreign');
   await pressButton(t('close'));
   await openPaymentForm(app, t('payments:scan.title'));
   await captureText(app, t('payments:scan.hint'), 'scan');
@@ -139,10 +138,67 @@ async function captureOtherForms(app: SceneContext): Promise<void> {
   await captureScreen('receive');
 }
 
+async function captureForeignFile(app: SceneContext): Promise<void> {
+  const { page, t, captureScreen } = app;
+  const { pressButton, fillField } = createUserActions(page);
+  await openPaymentForm(app, t('payments:menu.foreign'));
+  await captureText(app, t('payments:foreign.account'), 'foreign');
+  await selectPayer(app, 'Haushaltskonto');
+  await fillField(t('payments:foreign.account'), '123456789');
+  const texts = [
+    ['amount', '99'],
+    ['recipient', 'Jane Doe'],
+    ['bic', 'CHASUS33'],
+    ['street', 'Main St 1'],
+    ['town', 'Boston'],
+    ['country', 'US'],
+  ] as const;
+  for (const [name, text] of texts) {
+    for (const input of await page
+      .getByLabel(t(`payments:fields.${name}`), { exact: true })
+      .all()) {
+      await input.fill(text);
+    }
+  }
+  await captureScreen('foreign-address');
+  await pressButton(t('payments:form.reviewTransfer'));
+  await captureText(app, t('payments:review.shareFile'), 'foreign-review');
+  await pressButton(t('payments:review.shareFile'));
+  await captureText(app, t('payments:result.titles.exported'), 'exported');
+}
+
+async function captureTanMethods(app: SceneContext): Promise<void> {
+  const { t } = app;
+  const { pressButton, openTab, fillField } = createUserActions(app.page);
+  await openTab(t('tabs.More'));
+  for (const [methodName, screenName] of [
+    ['chipTAN QR', 'tan-qr'],
+    ['chipTAN manuell', 'tan-typed'],
+  ]) {
+    await pressButton(t('logins:list.title'));
+    await pressButton(/^Bürgerbank/);
+    await pressButton(new RegExp(`^${t('logins:detail.tanMethod')}`));
+    await pressButton(new RegExp(`^${methodName}`));
+    await pressButton('Karte Kassenwart');
+    await pressButton(t('back'));
+    await pressButton(t('back'));
+    await openPaymentForm(app, t('payments:menu.internal'));
+    await selectPayer(app, 'Vereinskonto');
+    await fillField(t('payments:fields.amount'), '50');
+    await pressButton(t('payments:form.reviewTransfer'));
+    await pressButton(t('payments:review.send'));
+    await captureText(app, t('logins:prompt.tanTitle'), screenName);
+    await submitTan(app);
+    await pressButton(t('done'));
+  }
+}
+
 export const scenes: Scene[] = [
   { name: 'transfers', isFilled: true, run: captureTransfers },
   { name: 'refusals', isFilled: true, run: captureRefusals },
   { name: 'batch', isFilled: true, run: captureBatch },
   { name: 'standing-orders', isFilled: true, run: captureStandingOrders },
   { name: 'other-forms', isFilled: true, run: captureOtherForms },
+  { name: 'foreign-file', isFilled: true, run: captureForeignFile },
+  { name: 'tan-methods', isFilled: true, run: captureTanMethods },
 ];

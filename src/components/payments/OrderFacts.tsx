@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasKnownBalance } from '../../domain/accounts';
 import { formatIban } from '../../domain/iban';
 import { getRemittanceText } from '../../domain/payments/fields';
+import { findImmediateKind } from '../../domain/payments/orders';
 import { useOrderTexts } from '../../hooks/payments/useOrderTexts';
 import { usePayeeBank } from '../../hooks/payments/usePayeeBank';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -10,8 +11,6 @@ import type { OrderDetail } from '../../services/payments/loadOrderDetail';
 import type { DocumentOrder, PostalAddress } from '../../types/paymentDocument';
 import type { Schedule } from '../../types/plannedPayment';
 import { DetailList, type Detail } from '../common/DetailRow';
-
-const IMMEDIATE_KINDS = ['transfer', 'instant', 'internal', 'batch', 'foreign'] as const;
 
 function formatAddress({ street, postalCode, town, country }: PostalAddress = {}): string {
   return [street, [postalCode, town].join(' ').trim(), country].filter(Boolean).join(', ');
@@ -54,21 +53,26 @@ function useScheduleDetails(schedule: Schedule | null): Detail[] {
 }
 
 /** When the money of a draft arrives, and what is left afterwards. */
-function useForecastDetails({ order, account, requiresExport }: OrderDetail): Detail[] {
+function useForecastDetails({
+  order,
+  account,
+  requiresExport,
+  expectedBalanceMinor,
+}: OrderDetail): Detail[] {
   const { t } = useTranslation('payments');
   const { formatMoney } = useFormatters();
-  const kind = IMMEDIATE_KINDS.find(candidate => candidate === order.kind);
-  if (!kind || order.status !== 'draft' || order.executeOn || requiresExport) {
+  const kind = findImmediateKind(order);
+  if (!kind || order.status !== 'draft' || requiresExport) {
     return [];
   }
-  const { currency, balanceMinor } = account;
+  const { currency } = account;
   const isComputable = order.currency === currency && hasKnownBalance(account);
   return [
     { label: t('fields.arrival'), value: t(`arrival.${kind}`) },
     {
       label: t('fields.balanceAfter'),
       value: isComputable
-        ? formatMoney({ amountMinor: balanceMinor - order.amountMinor, currency })
+        ? formatMoney({ amountMinor: expectedBalanceMinor - order.amountMinor, currency })
         : null,
       isMonospaced: true,
     },

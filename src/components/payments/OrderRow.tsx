@@ -5,10 +5,10 @@ import { getLocalDate } from '../../domain/dates';
 import { useOrderTexts } from '../../hooks/payments/useOrderTexts';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OrderSummary } from '../../types/paymentOrder';
-import { AmountText } from '../common/AmountText';
 import { Badge } from '../common/Badge';
-import { ListRow } from '../common/ListRow';
+import { IconTile } from '../common/IconTile';
 import { ORDER_TILES, STATUS_APPEARANCES } from './orderAppearance';
+import { PaymentRow } from './PaymentRow';
 
 /** Opens the review of a draft, or the result of any other order. */
 export function OrderRow({ order }: { order: OrderSummary }): ReactElement {
@@ -17,16 +17,13 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactElement {
   const { navigate } = useNavigation();
   const date = useFormatters().formatDate(getLocalDate(order.submittedAt ?? order.createdAt));
   return (
-    <ListRow
-      {...ORDER_TILES[kind]}
+    <PaymentRow
+      leading={<IconTile {...ORDER_TILES[kind]} />}
       title={useOrderTexts().getOrderTitle(order)}
-      subtitle={`${t(`kinds.${kind}`)}\n${date}`}
-      trailing={
-        <>
-          <AmountText money={order} />
-          <Badge tone={STATUS_APPEARANCES[status].tone} label={t(`statuses.${status}`)} />
-        </>
-      }
+      money={order}
+      subtitle={t(`kinds.${kind}`)}
+      dateText={date}
+      badge={<Badge tone={STATUS_APPEARANCES[status].tone} label={t(`statuses.${status}`)} />}
       onPress={() => navigate(status === 'draft' ? 'PaymentReview' : 'PaymentResult', { orderId })}
     />
   );

@@ -11,11 +11,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSaveDraftMutation } from '../../store/api/paymentsApi';
 import type { OrderContent, OrderKind } from '../../types/paymentOrder';
 import type { PlannedPayment } from '../../types/plannedPayment';
-import { AmountText } from '../common/AmountText';
-import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
 import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import { Monogram } from './Monogram';
+import { PaymentRow } from './PaymentRow';
 
 function buildDeletion(target: PlannedPayment): OrderContent {
   const { accountId } = target;
@@ -65,19 +63,15 @@ export function PlannedPaymentRow({ payment, offeredKinds }: Props): ReactElemen
 
   return (
     <>
-      <ListRow
+      <PaymentRow
         leading={<Monogram name={transfer.counterparty.name} />}
         title={transfer.counterparty.name}
-        subtitle={[getRemittanceText(transfer), dateText].filter(Boolean).join('\n')}
-        trailing={
-          <>
-            <AmountText money={transfer} />
-            {payment.kind === 'standing' && (
-              <AppText variant="caption" colour="textSecondary">
-                {formatInterval(payment.schedule)}
-              </AppText>
-            )}
-          </>
+        money={transfer}
+        subtitle={getRemittanceText(transfer)}
+        dateText={
+          payment.kind === 'standing'
+            ? `${formatInterval(payment.schedule)} · ${dateText}`
+            : dateText
         }
         onPress={() => setIsMenuVisible(true)}
       />

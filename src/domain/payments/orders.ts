@@ -30,6 +30,15 @@ export const EFFECTIVE_STATUSES: readonly OrderStatus[] = [
   'exported',
 ];
 
+const IMMEDIATE_KINDS = ['transfer', 'instant', 'internal', 'batch', 'foreign'] as const;
+
+/** Returns the kind of `order` if it debits its account at once. */
+export function findImmediateKind(
+  order: OrderSummary,
+): (typeof IMMEDIATE_KINDS)[number] | undefined {
+  return IMMEDIATE_KINDS.find(kind => kind === order.kind && order.executeOn === null);
+}
+
 export function summariseItems({ items }: ItemsPayload): OrderTotals {
   return {
     itemCount: items.length,

@@ -20,8 +20,9 @@ export interface OrderOutcome {
  * - `transmitted`: the last message, because a bank may waive the TAN.
  * - `awaitingInput`: only a further message, which Kontor sends after the user's input.
  * - `awaitingApproval`: the user, in the bank's app, at any time and without Kontor.
+ * - `verifying`: anything, because the bank holds the order while Kontor polls the payee check.
  */
-export type OrderPhase = 'transmitted' | 'awaitingInput' | 'awaitingApproval';
+export type OrderPhase = 'transmitted' | 'verifying' | 'awaitingInput' | 'awaitingApproval';
 
 export const CONFIRMATION_REQUIRED_CODE = '3945';
 
@@ -44,7 +45,7 @@ const SEGMENT_REFUSAL_CODES =
 /** A code that is not listed here, such as a technical error, proves nothing. */
 function isConclusiveRefusal({ responseCodes }: BankError, phase: OrderPhase): boolean {
   const hasCode = (...codes: string[]): boolean => codes.some(code => responseCodes.includes(code));
-  if (hasCode(...INCONCLUSIVE_CODES)) {
+  if (phase === 'verifying' || hasCode(...INCONCLUSIVE_CODES)) {
     return false;
   }
   if (hasCode(...ORDER_REFUSAL_CODES)) {

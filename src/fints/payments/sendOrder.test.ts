@@ -87,6 +87,15 @@ describe('sendOrder with Verification of Payee', () => {
     expect(status).toBe('unknown');
   });
 
+  it('does not take a refused poll for a refusal of the order', async () => {
+    const { status } = await runScript(
+      [`HIVPP:8:1:3+++@4@POLL'${CHALLENGE}`, answer(3, '9210')],
+      options,
+    );
+
+    expect(status).toBe('unknown');
+  });
+
   it('asks the user if the bank states no result', async () => {
     const { status } = await runScript([`${answer(5, '3945')}HIVPP:8:1:3+@2@ID'`], {
       ...options,

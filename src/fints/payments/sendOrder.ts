@@ -2,7 +2,7 @@ import type { ConfirmPayees, PayeeCheck } from '../../types/paymentOrder';
 import { hasReturnCode, RETURN_CODES, type BankResponse } from '../dialog/bankResponse';
 import type { Dialog } from '../dialog/dialog';
 import { hasChallenge, isDecoupledChallenge } from '../dialog/tanStep';
-import { HIVPP, HKVPA } from '../segments/payeeVerification';
+import { HIVPP, HKVPA, HKVPP } from '../segments/payeeVerification';
 import { HITAN, TAN_PROCESS } from '../segments/tan';
 import type { SegmentContent } from '../syntax/segment';
 import { createSyntaxError } from '../syntax/syntaxError';
@@ -127,9 +127,13 @@ async function completeVerifiedOrder(
 async function transmitOrder(submission: Submission): Promise<BankResponse> {
   const { dialog, segment } = submission;
   const parameters = findVerificationParameters(dialog, segment.code);
-  return parameters
-    ? completeVerifiedOrder(submission, await verifyPayees(dialog, segment, parameters))
-    : authoriseSubmission(submission, await dialog.submitOrder(segment));
+  if (!parameters) {
+    return authoriseSubmission(submission, await dialog.submitOrder(segment));
+  }
+  const request = HKVPP.encode({ reportDescriptors: [parameters.reportDescriptor] });
+  const response = await dialog.submitOrder(segment, [request]);
+  submission.phase = 'verifying';
+  return completeVerifiedOrder(submission, await verifyPayees(dialog, response, parameters));
 }
 
 /** Takes an order through payee verification and its TAN step. Never rejects and never retries. */

@@ -11,7 +11,6 @@ import {
 import type { Dialog } from '../dialog/dialog';
 import { HIVPP, HIVPPS, HKVPP } from '../segments/payeeVerification';
 import type { SegmentValues } from '../syntax/defineSegment';
-import type { SegmentContent } from '../syntax/segment';
 import { removeMarkup } from '../tan/challenge';
 
 type VerificationParameters = SegmentValues<typeof HIVPPS>['parameters'];
@@ -91,15 +90,15 @@ async function readPayeeCheck(responses: BankResponse[]): Promise<PayeeCheck> {
   };
 }
 
-/** Sends `order` together with HKVPP, and polls until the bank has verified all its payees. */
+/** Polls, starting from the response to an order with HKVPP, until all payees are verified. */
 export async function verifyPayees(
   dialog: Dialog,
-  order: SegmentContent,
+  orderResponse: BankResponse,
   { reportDescriptor, delivery }: VerificationParameters,
 ): Promise<PayeeVerification> {
   const { clock } = dialog.session;
   const reportDescriptors = [reportDescriptor];
-  let response = await dialog.submitOrder(order, [HKVPP.encode({ reportDescriptors })]);
+  let response = orderResponse;
   let result = HIVPP.decodeFirst(response.segments);
   const responses = [response];
   const deadline = clock.getTimestamp() + VERIFICATION_TIMEOUT_MS;

@@ -53,13 +53,17 @@ export function useOrderSubmission({ order, flow, requiresExport }: OrderDetail)
   }
 
   async function sendToBank(isRestoreWarningAccepted: boolean): Promise<void> {
+    const partyLabel = t(flow === 'incoming' ? 'fields.from' : 'fields.to');
     const summaryRows = [
       {
         label: t('fields.amount'),
         value: formatMoney(order, { isHidden: false }),
         isMonospaced: true,
       },
-      { label: t(flow === 'incoming' ? 'fields.from' : 'fields.to'), value: getOrderTitle(order) },
+      {
+        label: order.itemCount === 1 ? partyLabel : t('fields.content'),
+        value: getOrderTitle(order),
+      },
     ];
     await dispatch(
       submitPayment(order.id, { confirmPayees, summaryRows, isRestoreWarningAccepted }),

@@ -1,5 +1,10 @@
 import { customAlphabet } from 'nanoid';
-import { deleteDraft, getOrder, insertOrder } from '../../database/orderRepository';
+import {
+  deleteDraft,
+  getOrder,
+  insertOrder,
+  listOrdersBySource,
+} from '../../database/orderRepository';
 import { KontorError } from '../../domain/errors';
 import {
   findMismatchIndex,
@@ -7,7 +12,12 @@ import {
   summariseItems,
 } from '../../domain/payments/orders';
 import { MAX_SEPA_NAME_LENGTH, transliterateName } from '../../domain/sepaText';
-import type { OrderContent, OrderStatus, PayeeMismatch } from '../../types/paymentOrder';
+import type {
+  OrderContent,
+  OrderStatus,
+  OrderSummary,
+  PayeeMismatch,
+} from '../../types/paymentOrder';
 import { generateId } from '../../utils/ids';
 import type { UnlockedContext } from '../context';
 import { getKindDefinition } from './kinds';
@@ -51,6 +61,20 @@ export function saveDraft(
   });
 }
 
+/** A part of a file or of a collection is due once, so only its latest attempt can be repeated. */
+async function checkLatestAttempt({ database }: OrderContext, order: OrderSummary): Promise<void> {
+  const { id, sourceKey, amountMinor, itemCount } = order;
+  const attempts = (sourceKey ? await listOrdersBySource(database, sourceKey) : []).filter(
+    other =>
+      other.sourceKey === sourceKey &&
+      other.amountMinor === amountMinor &&
+      other.itemCount === itemCount,
+  );
+  if (attempts.length > 0 && attempts[attempts.length - 1].id !== id) {
+    throw new KontorError('payments.alreadyRepeated', `order ${id} has a later attempt`);
+  }
+}
+
 /**
  * Stores a new draft with the content of an order whose outcome is known, and returns its ID.
  * The registered names among `mismatches` replace those of their items.
@@ -64,6 +88,7 @@ export async function copyOrder(
   if (!COPYABLE_STATUSES.includes(order.status)) {
     throw new KontorError('payments.outcomeOpen', `order ${orderId} has status ${order.status}`);
   }
+  await checkLatestAttempt(context, order);
   const identifiedItems = listIdentifiedItems(order);
   for (const mismatch of mismatches) {
     const item = order.payload.items[findMismatchIndex(identifiedItems, mismatch)];

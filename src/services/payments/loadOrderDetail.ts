@@ -1,6 +1,7 @@
 import { getAccount } from '../../database/accountRepository';
-import { getOrder } from '../../database/orderRepository';
-import type { PaymentOrder } from '../../domain/payments/orders';
+import { getOrder, listEffectiveOrders } from '../../database/orderRepository';
+import { sumAmounts } from '../../domain/money';
+import { findImmediateKind, type PaymentOrder } from '../../domain/payments/orders';
 import type { Account } from '../../types/account';
 import type { OrderContext } from './drafts';
 import { getKindDefinition } from './kinds';
@@ -15,6 +16,23 @@ export interface OrderDetail {
   /** Set for a foreign transfer at a bank that takes it as a file only. */
   requiresExport: boolean;
   warnings: OrderWarning[];
+  /** The stored balance, less the payments that were sent after it was fetched. */
+  expectedBalanceMinor: number;
+}
+
+async function computeExpectedBalance(
+  { database }: OrderContext,
+  account: Account,
+): Promise<number> {
+  const laterPayments = (await listEffectiveOrders(database, account.balanceUpdatedAt ?? 0)).filter(
+    order =>
+      order.status === 'sent' &&
+      order.resolvedBy === null &&
+      order.accountId === account.id &&
+      order.currency === account.currency &&
+      findImmediateKind(order) !== undefined,
+  );
+  return account.balanceMinor - sumAmounts(laterPayments);
 }
 
 export async function loadOrderDetail(
@@ -26,9 +44,11 @@ export async function loadOrderDetail(
   const paymentAccount = (await listPaymentAccounts(database)).find(
     ({ id }) => id === order.accountId,
   );
+  const account = await getAccount(database, order.accountId);
   return {
     order,
-    account: await getAccount(database, order.accountId),
+    account,
+    expectedBalanceMinor: await computeExpectedBalance(context, account),
     flow: getKindDefinition(order.kind).flow,
     requiresExport: order.kind === 'foreign' && !paymentAccount?.offeredKinds.includes('foreign'),
     warnings: order.status === 'draft' ? await listOrderWarnings(context, order) : [],

@@ -224,6 +224,24 @@ describe('copyOrder', () => {
     });
   });
 
+  it('repeats a part of a file only once', async () => {
+    const { context, account } = await createPaymentContext();
+    const payload = { items: [buildItem({ name: 'Someone Else' })] };
+    const orderId = await saveDraft(context, {
+      kind: 'transfer',
+      accountId: account.id,
+      executeOn: null,
+      payload,
+      sourceKey: 'file:1',
+    });
+    await submitOrder(context, orderId, { confirmPayees: declinePayees });
+    await copyOrder(context, orderId);
+
+    await expect(copyOrder(context, orderId)).rejects.toMatchObject({
+      code: 'payments.alreadyRepeated',
+    });
+  });
+
   it('applies a registered name to the item of a batch that it belongs to', async () => {
     const { context, sendNewOrder, loadOrder } = await createPaymentContext();
     const confirmPayees = jest.fn(declinePayees);

@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { getBalance } from '../../../domain/accounts';
+import { StyleSheet, View } from 'react-native';
+import { getBalance, hasKnownBalance } from '../../../domain/accounts';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Account } from '../../../types/account';
 import { ACCOUNT_TILES } from '../../accounts/accountAppearance';
-import { AccountRow } from '../../accounts/AccountRow';
+import { AmountText } from '../../common/AmountText';
 import { ListCard } from '../../common/Card';
+import { ListRow } from '../../common/ListRow';
 import { OptionSheet } from '../../common/OptionSheet';
 import type { ControlProps } from '../../forms/bindField';
+import { Icon } from '../../icons/Icon';
 
 interface Props extends ControlProps<string> {
   label: string;
@@ -18,13 +21,22 @@ export function AccountCardField({ label, accounts, value, onChange }: Props): R
   const { formatMoney } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const selected = accounts.find(({ id }) => id === value) ?? accounts[0];
+  const hasChoice = accounts.length > 1;
   return (
     <>
       <ListCard>
-        <AccountRow
-          account={selected}
+        <ListRow
+          {...ACCOUNT_TILES[selected.type]}
+          isSingleLine
+          title={selected.name}
           subtitle={[label, selected.bankName].filter(Boolean).join(' · ')}
-          onPress={accounts.length > 1 ? () => setIsOpen(true) : undefined}
+          trailing={
+            <View style={styles.trailing}>
+              {hasKnownBalance(selected) && <AmountText money={getBalance(selected)} />}
+              {hasChoice && <Icon name="chevron-down" size={16} colour="textSecondary" />}
+            </View>
+          }
+          onPress={hasChoice ? () => setIsOpen(true) : undefined}
         />
       </ListCard>
       <OptionSheet
@@ -45,3 +57,7 @@ export function AccountCardField({ label, accounts, value, onChange }: Props): R
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

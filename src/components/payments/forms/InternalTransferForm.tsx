@@ -36,8 +36,17 @@ function OwnAccountsForm({
   const { amount, purpose } = useTransferFields().getTransferValues(item);
   const listTargets = (accountId: string): Account[] =>
     ownAccounts.filter(({ id }) => id !== accountId);
-  const getTarget = (accountId: string, targetId: string): Account =>
-    listTargets(accountId).find(({ id }) => id === targetId) ?? listTargets(accountId)[0];
+
+  /** Defaults to an account of the payer's own login. */
+  function getTarget(accountId: string, targetId: string): Account {
+    const targets = listTargets(accountId);
+    const { loginId } = getSelectedAccount(accounts, accountId);
+    return (
+      targets.find(({ id }) => id === targetId) ??
+      targets.find(account => account.loginId === loginId) ??
+      targets[0]
+    );
+  }
 
   const form = useSchemaForm(
     {

@@ -56,6 +56,7 @@ function IbanFields(fieldProps: Partial<TextFieldProps>): ReactElement {
         label={t('fields.iban')}
         labelDetail={bank ? `${bank.name} · ${bank.bic}` : undefined}
         formatText={formatIban}
+        style={styles.iban}
         onEndEditing={() => iban !== '' && form.trigger('transfer.iban')}
         onFocus={() => form.clearErrors('transfer.iban')}
         trailing={
@@ -122,4 +123,8 @@ export function TransferFields({
   );
 }
 
-const styles = StyleSheet.create({ checkMark: { paddingRight: 12 } });
+const styles = StyleSheet.create({
+  // Fits a German IBAN beside the check mark at a width of 320.
+  iban: { letterSpacing: -0.8 },
+  checkMark: { paddingRight: 12 },
+});

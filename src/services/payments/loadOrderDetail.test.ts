@@ -51,6 +51,20 @@ describe('the warnings of a draft', () => {
   });
 });
 
+describe('the expected balance', () => {
+  it('counts a sent payment once, before and after the next refresh', async () => {
+    const { context, account, sendNewOrder, refreshBank } = await createPaymentContext();
+    const { id } = await sendNewOrder();
+    const expected = { expectedBalanceMinor: account.balanceMinor - 248_50 };
+    expect(await loadOrderDetail(context, id)).toMatchObject(expected);
+
+    context.clock.advance(1000);
+    await refreshBank();
+
+    expect(await loadOrderDetail(context, id)).toMatchObject(expected);
+  });
+});
+
 describe('listRecipients', () => {
   it('lists a payee once and omits the creditors of direct debits', async () => {
     const { context, account } = await createPaymentContext();
