@@ -5,8 +5,13 @@ import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
 import { EditAccountScreen, NewAccountScreen } from '../screens/accounts/AccountEditorScreens';
 import { AddAccountScreen } from '../screens/accounts/AddAccountScreen';
 import { ArrangeAccountsScreen } from '../screens/accounts/ArrangeAccountsScreen';
+import { CreateBackupScreen } from '../screens/backup/CreateBackupScreen';
+import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
 import { ArrangeCategoriesScreen } from '../screens/categories/ArrangeCategoriesScreen';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { ImportHistoryScreen } from '../screens/import/ImportHistoryScreen';
+import { ImportSepaScreen } from '../screens/import/ImportSepaScreen';
 import { ContractDetailScreen } from '../screens/insights/ContractDetailScreen';
 import { ContractEditorScreen } from '../screens/insights/ContractEditorScreen';
 import { ContractsScreen } from '../screens/insights/ContractsScreen';
@@ -31,6 +36,9 @@ import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ReportProblemScreen } from '../screens/settings/ReportProblemScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { AccountStatementsScreen } from '../screens/statements/AccountStatementsScreen';
+import { StatementsScreen } from '../screens/statements/StatementsScreen';
+import { StatementViewerScreen } from '../screens/statements/StatementViewerScreen';
 import {
   EditTransactionScreen,
   NewTransactionScreen,
@@ -91,6 +99,15 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="ContractEditor" component={ContractEditorScreen} />
       <Stack.Screen name="Forecast" component={ForecastScreen} />
       <Stack.Screen name="NetWorth" component={NetWorthScreen} />
+
+      <Stack.Screen name="Statements" component={StatementsScreen} />
+      <Stack.Screen name="AccountStatements" component={AccountStatementsScreen} />
+      <Stack.Screen name="StatementViewer" component={StatementViewerScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
+      <Stack.Screen name="ImportSepa" component={ImportSepaScreen} />
+      <Stack.Screen name="CreateBackup" component={CreateBackupScreen} />
+      <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
 import { CreatePasswordScreen } from '../screens/unlock/CreatePasswordScreen';
 import { ForgotPasswordScreen } from '../screens/unlock/ForgotPasswordScreen';
 import { UnlockScreen } from '../screens/unlock/UnlockScreen';
@@ -18,6 +19,7 @@ export function LockStack({ isFirstRun }: { isFirstRun: boolean }): ReactElement
       <Stack.Screen name="CreatePassword" component={CreatePasswordScreen} />
       <Stack.Screen name="Unlock" component={UnlockScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
     </Stack.Navigator>
   );
 }

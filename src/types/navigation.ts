@@ -13,6 +13,7 @@ export type LockStackParameters = {
   CreatePassword: undefined;
   Unlock: undefined;
   ForgotPassword: undefined;
+  RestoreBackup: undefined;
 };
 
 export type TabParameters = {
@@ -31,6 +32,15 @@ export type AppStackParameters = {
   Privacy: undefined;
   ReportProblem: undefined;
   Licences: undefined;
+  CreateBackup: undefined;
+  RestoreBackup: undefined;
+
+  Statements: undefined;
+  AccountStatements: { accountId: string };
+  StatementViewer: { statementId: string };
+  Export: { accountId?: string } | undefined;
+  ImportHistory: { accountId?: string } | undefined;
+  ImportSepa: undefined;
 
   Contracts: undefined;
   ContractDetail: { contractId: string };

@@ -30,7 +30,7 @@ function QuickAction({ icon, label, onPress, isDisabled }: ActionProps): ReactEl
 }
 
 export function QuickActions(): ReactElement {
-  const { t } = useTranslation(['accounts', 'payments']);
+  const { t } = useTranslation(['accounts', 'payments', 'files']);
   const isOnline = useIsOnline();
   const styles = useStyles();
   const { navigate } = useNavigation();
@@ -51,6 +51,11 @@ export function QuickActions(): ReactElement {
         icon="calendar-sync"
         label={t('quickActions.contracts')}
         onPress={() => navigate('Contracts')}
+      />
+      <QuickAction
+        icon="file-text"
+        label={t('files:statements.shortTitle')}
+        onPress={() => navigate('Statements')}
       />
     </View>
   );

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { IconTile } from '../../components/common/IconTile';
 import { QueryScreen } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { DocumentRows } from '../../components/files/DocumentRows';
 import { hasHoldings } from '../../domain/accounts';
 import { useGetAccountQuery } from '../../store/api/accountsApi';
 import type { ScreenProps } from '../../types/navigation';
@@ -41,6 +42,7 @@ export function AccountDetailScreen({
           </Headline>
           {hasHoldings(account) && <HoldingsSection accountId={accountId} />}
           <AccountFacts account={account} />
+          <DocumentRows account={account} />
           <AccountActions account={account} />
         </Screen>
       )}

@@ -104,7 +104,7 @@ function Overview({ accounts, groups, conversion }: OverviewProps): ReactElement
 }
 
 function NoAccounts(): ReactElement {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'files']);
   const { navigate } = useNavigation();
   return (
     <Screen kind="tab" title={t('title')}>
@@ -114,6 +114,11 @@ function NoAccounts(): ReactElement {
         message={t('empty.message')}
       >
         <Button label={t('empty.action')} onPress={() => navigate('AddAccount')} />
+        <Button
+          variant="text"
+          label={t('files:importFile')}
+          onPress={() => navigate('ImportHistory')}
+        />
       </EmptyState>
     </Screen>
   );

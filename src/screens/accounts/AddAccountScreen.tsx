@@ -5,12 +5,13 @@ import { ListCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { PALETTE } from '../../constants/colours';
 import type { ScreenProps } from '../../types/navigation';
 
 const MANUAL_TYPES = ['cash', 'paypal', 'offline'] as const;
 
 export function AddAccountScreen({ navigation }: ScreenProps<'AddAccount'>): ReactElement {
-  const { t } = useTranslation(['accounts', 'logins']);
+  const { t } = useTranslation(['accounts', 'logins', 'files']);
   return (
     <Screen title={t('add.title')}>
       <Section title={t('logins:list.section')}>
@@ -34,6 +35,13 @@ export function AddAccountScreen({ navigation }: ScreenProps<'AddAccount'>): Rea
               onPress={() => navigation.navigate('NewAccount', { type })}
             />
           ))}
+          <ListRow
+            icon="download"
+            tint={PALETTE.green}
+            title={t('files:importFile')}
+            subtitle={t('files:importFileHint')}
+            onPress={() => navigation.replace('ImportHistory')}
+          />
         </ListCard>
       </Section>
     </Screen>

@@ -6,13 +6,22 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { DocumentRows } from '../../components/files/DocumentRows';
 import { ORDER_TILES } from '../../components/payments/orderAppearance';
 import { PALETTE } from '../../constants/colours';
 import { useAppDispatch } from '../../hooks/useStore';
 import { lockApp } from '../../store/thunks/vaultThunks';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['common', 'accounts', 'logins', 'payments', 'rules', 'settings']);
+  const { t } = useTranslation([
+    'common',
+    'accounts',
+    'logins',
+    'payments',
+    'rules',
+    'settings',
+    'files',
+  ]);
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   return (
@@ -44,7 +53,16 @@ export function MoreScreen(): ReactElement {
             title={t('payments:planned.scheduled.title')}
             onPress={() => navigate('PlannedPayments', { kind: 'scheduled' })}
           />
+          <ListRow
+            icon="file-up"
+            tint={PALETTE.plum}
+            title={t('files:sepa.title')}
+            onPress={() => navigate('ImportSepa')}
+          />
         </ListCard>
+      </Section>
+      <Section title={t('files:documents')}>
+        <DocumentRows />
       </Section>
       <Section title={t('more.organise')}>
         <ListCard>

@@ -10,6 +10,7 @@ import { Section } from '../../components/common/Section';
 import { DisplaySection } from '../../components/settings/DisplaySection';
 import { SecuritySection } from '../../components/settings/SecuritySection';
 import { PALETTE } from '../../constants/colours';
+import { useLastBackupText } from '../../hooks/files/useLastBackupText';
 import { useEraseAllData } from '../../hooks/useEraseAllData';
 import { useAppContext } from '../../hooks/usePlatform';
 import type { ScreenProps } from '../../types/navigation';
@@ -17,8 +18,9 @@ import type { ScreenProps } from '../../types/navigation';
 export function SettingsScreen({
   navigation: { navigate },
 }: ScreenProps<'Settings'>): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'backup']);
   const { config } = useAppContext();
+  const lastBackupText = useLastBackupText();
   const erase = useEraseAllData();
   return (
     <Screen title={t('title')}>
@@ -26,6 +28,19 @@ export function SettingsScreen({
       <DisplaySection />
       <Section title={t('data')}>
         <ListCard>
+          <ListRow
+            icon="archive"
+            tint={PALETTE.blue}
+            title={t('backup:create.title')}
+            subtitle={lastBackupText}
+            onPress={() => navigate('CreateBackup')}
+          />
+          <ListRow
+            icon="undo-2"
+            tint={PALETTE.violet}
+            title={t('backup:restore.title')}
+            onPress={() => navigate('RestoreBackup')}
+          />
           <ListRow
             icon="shield-check"
             tint={PALETTE.green}

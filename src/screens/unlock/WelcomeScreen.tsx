@@ -15,11 +15,21 @@ const FEATURES = [
 ] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
-  const { t } = useTranslation('unlock');
+  const { t } = useTranslation(['unlock', 'backup']);
   return (
     <Screen
       footer={
-        <Button label={t('welcome.start')} onPress={() => navigation.navigate('CreatePassword')} />
+        <>
+          <Button
+            label={t('welcome.start')}
+            onPress={() => navigation.navigate('CreatePassword')}
+          />
+          <Button
+            variant="text"
+            label={t('backup:restore.title')}
+            onPress={() => navigation.navigate('RestoreBackup')}
+          />
+        </>
       }
     >
       <BrandedContent title={t('welcome.title')} message={t('welcome.message')}>

@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { describeError, type ErrorDescriptor } from '../../domain/errors';
+import { getSourcePrefix, type SepaFile } from '../../services/import/readSepaFile';
+import { planSepaParts, type SepaPart } from '../../services/import/sepaParts';
+import { useListOrdersQuery, useListPaymentAccountsQuery } from '../../store/api/paymentsApi';
+import type { QueryState } from '../../types/query';
+import { combineQueries } from '../../utils/combineQueries';
+import { useToday } from '../useClock';
+
+export interface SepaPlan {
+  parts: SepaPart[];
+  /** Why the file cannot be sent. There are no parts then. */
+  refusal: ErrorDescriptor | null;
+}
+
+/** Returns the parts of `file`, whose statuses follow the stored orders. */
+export function useSepaPlan(file: SepaFile): QueryState<SepaPlan> {
+  const today = useToday();
+  const query = combineQueries({
+    accounts: useListPaymentAccountsQuery(),
+    allOrders: useListOrdersQuery(),
+  });
+  const { accounts, allOrders } = query.data ?? {};
+  const plan = useMemo(() => {
+    if (!accounts || !allOrders) {
+      return undefined;
+    }
+    const orders = allOrders
+      .filter(order => order.sourceKey?.startsWith(getSourcePrefix(file)))
+      .reverse();
+    try {
+      return { parts: planSepaParts(file, { accounts, orders, today }), refusal: null };
+    } catch (error) {
+      return { parts: [], refusal: describeError(error) };
+    }
+  }, [accounts, allOrders, file, today]);
+  return { ...query, data: plan };
+}
