@@ -1,6 +1,6 @@
 import '../src/platform/device/installGlobals';
 import { Suspense, use, type ReactElement } from 'react';
-import { AppRegistry, NativeModules } from 'react-native';
+import { Alert, AppRegistry, NativeModules } from 'react-native';
 import { App } from '../App';
 import { name as appName } from '../app.json';
 import type { AppServices } from '../src/platform/appServices';
@@ -8,10 +8,21 @@ import { deviceComponents } from '../src/platform/device/deviceComponents';
 import { createDeviceServices } from '../src/platform/device/deviceServices';
 import { loadBackendServices } from './backendServices';
 
+function showAlert(title: string, labels: string[]): Promise<string | null> {
+  return new Promise(resolve => {
+    const cancel = (): void => resolve(null);
+    const buttons = labels.map(text => ({ text, onPress: () => resolve(text) }));
+    Alert.alert(title, undefined, [...buttons, { text: 'Cancel', onPress: cancel }], {
+      cancelable: true,
+      onDismiss: cancel,
+    });
+  });
+}
+
 /** Metro forwards to the backend, so any device that can load the bundle can reach it. */
 async function loadDebugServices(): Promise<AppServices> {
   const metroOrigin = new URL(NativeModules.SourceCode.getConstants().scriptURL).origin;
-  const backendServices = await loadBackendServices(metroOrigin);
+  const backendServices = await loadBackendServices(metroOrigin, showAlert);
   return { ...createDeviceServices(backendServices.config), ...backendServices };
 }
 

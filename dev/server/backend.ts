@@ -1,12 +1,19 @@
 import express, { type Express } from 'express';
 import getPort from 'get-port';
 import { createProxyMiddleware } from 'http-proxy-middleware';
-import { generateKeyPairSync } from 'node:crypto';
 import { version as appVersion } from '../../package.json';
-import { ENVIRONMENT_PATH, FUNCTIONS_PATH, type DevEnvironment } from '../devEnvironment';
+import {
+  APPROVAL_PATH,
+  CHECKOUT_PATH,
+  ENVIRONMENT_PATH,
+  FUNCTIONS_PATH,
+  MEMBER_LIST_PATH,
+  type DevEnvironment,
+} from '../devEnvironment';
+import { formatMemberList } from '../fake-bank/data/members';
 import { listFakeBanks } from '../fake-bank/directory';
 import { startFakeBankServer } from '../fake-bank/startFakeBankServer';
-import { startFunctionsEmulator } from './firebaseEmulators';
+import { startFunctionsWithFakes } from './functionsWithFakes';
 import { LOOPBACK_HOST } from './loopbackServer';
 
 /** Stored logins contain the bank's address, so the port stays the same whenever it is free. */
@@ -18,32 +25,30 @@ export interface Backend {
   stop(): Promise<void>;
 }
 
-function createDevConfig(): DevEnvironment['config'] {
-  const { publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  return {
-    appVersion,
-    entitlementPublicKey: publicKey.export({ type: 'spki', format: 'der' }).toString('base64'),
-    fintsProductId: 'KONTORDEVELOPMENT00000000',
-    supportAddress: 'support@kontor.example',
-  };
-}
-
-/** Starts the fake bank, and the Functions emulator with that bank on the relay's allowlist. */
+/** Starts the fake banks, the fake store and the Functions emulator that calls them. */
 export async function startBackend(): Promise<Backend> {
   const bank = await startFakeBankServer({
     port: await getPort({ host: LOOPBACK_HOST, port: PREFERRED_BANK_PORT }),
   });
-  const emulator = await startFunctionsEmulator({
-    environment: { ADDITIONAL_BANK_ORIGINS: bank.origin },
-  });
+  const emulator = await startFunctionsWithFakes(bank.origin);
   const environment: DevEnvironment = {
     banks: listFakeBanks(bank.origin),
-    config: createDevConfig(),
+    config: {
+      appVersion,
+      entitlementPublicKey: emulator.store.entitlementPublicKey,
+      fintsProductId: 'KONTORDEVELOPMENT00000000',
+      supportAddress: 'support@kontor.example',
+    },
   };
 
   const gateway = express();
   gateway.get(ENVIRONMENT_PATH, (_request, response) => response.json(environment));
-  gateway.use(FUNCTIONS_PATH, createProxyMiddleware({ target: emulator.url }));
+  gateway.get(MEMBER_LIST_PATH, (_request, response) =>
+    response.type('csv').send(formatMemberList(new Date().getFullYear() - 1)),
+  );
+  gateway.use(APPROVAL_PATH, emulator.onlineBank.approvalPages);
+  gateway.use(CHECKOUT_PATH, emulator.store.checkout);
+  gateway.use(FUNCTIONS_PATH, createProxyMiddleware({ target: emulator.url, xfwd: true }));
 
   return {
     gateway,

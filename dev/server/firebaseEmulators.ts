@@ -4,12 +4,18 @@ import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { cp, mkdir, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { AGGREGATION_SECRETS, PURCHASE_SECRETS } from '../../functions/src/releaseSettings';
 import { LOOPBACK_HOST } from './loopbackServer';
 import { resolveProjectPath } from './projectPaths';
 
 /** The `demo-` prefix keeps the CLI from contacting a real project. */
 export const EMULATOR_PROJECT_ID = 'demo-kontor';
 const FUNCTIONS_REGION = 'europe-west3';
+
+/** For a declared secret without a local value, the CLI would query Secret Manager. */
+const PLACEHOLDER_SECRETS = Object.fromEntries(
+  [...PURCHASE_SECRETS, ...AGGREGATION_SECRETS].map(name => [name, 'placeholder']),
+);
 
 export interface Emulator {
   port: number;
@@ -28,8 +34,6 @@ export interface FunctionsEmulatorOptions {
   entryPoint?: string;
   /** The functions' environment variables. */
   environment?: Record<string, string>;
-  /** A value for each declared secret; without one, the CLI queries Secret Manager. */
-  secrets?: Record<string, string>;
 }
 
 async function reserveAddress(): Promise<{ host: string; port: number }> {
@@ -144,7 +148,6 @@ function createRunDirectory(): Promise<string> {
 export async function startFunctionsEmulator({
   entryPoint = 'functions/src/index.ts',
   environment = {},
-  secrets = {},
 }: FunctionsEmulatorOptions): Promise<FunctionsEmulator> {
   const directory = await createRunDirectory();
   const resolveRunPath = (relativePath: string): string => path.join(directory, relativePath);
@@ -162,7 +165,10 @@ export async function startFunctionsEmulator({
     'junction',
   );
   await writeFile(resolveRunPath('functions/.env.local'), formatEnvironmentFile(environment));
-  await writeFile(resolveRunPath('functions/.secret.local'), formatEnvironmentFile(secrets));
+  await writeFile(
+    resolveRunPath('functions/.secret.local'),
+    formatEnvironmentFile(PLACEHOLDER_SECRETS),
+  );
 
   const emulator = await startEmulator('functions', directory, { source: 'functions' });
   return {

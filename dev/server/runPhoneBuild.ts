@@ -35,7 +35,7 @@ async function startReactNativeCli(
 runUntilInterrupted(async trackServer => {
   const [platform, ...buildArguments] = process.argv.slice(2);
 
-  console.log('Starting the fake bank and the Functions emulator');
+  console.log('Starting the fake banks, the fake store and the Functions emulator');
   const backend = await trackServer(startBackend());
   const gateway = await trackServer(startLoopbackServer(backend.gateway));
 

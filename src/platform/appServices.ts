@@ -1,6 +1,9 @@
 import type { AppConfig } from '../config';
+import type { AggregationService } from './aggregationService';
 import type { BankDirectory } from './bankDirectory';
+import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
+import type { Browser } from './browser';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { CryptoProvider } from './cryptoProvider';
@@ -12,12 +15,16 @@ import type { FintsTransport } from './fintsTransport';
 import type { Keystore } from './keystore';
 import type { KeyValueStore } from './keyValueStore';
 import type { NetworkStatus } from './networkStatus';
+import type { PurchaseVerifier } from './purchaseVerifier';
 import type { Sharing } from './sharing';
 
 /** Everything outside the app's own code. An entry point passes it to `App`. */
 export interface AppServices {
+  aggregationService: AggregationService;
   bankDirectory: BankDirectory;
+  billing: Billing;
   biometrics: Biometrics;
+  browser: Browser;
   clipboard: Clipboard;
   clock: Clock;
   config: AppConfig;
@@ -30,5 +37,6 @@ export interface AppServices {
   keystore: Keystore;
   keyValueStore: KeyValueStore;
   networkStatus: NetworkStatus;
+  purchaseVerifier: PurchaseVerifier;
   sharing: Sharing;
 }

@@ -1,8 +1,11 @@
 import type { Timestamp } from './primitives';
 
-export type LoginStatus = 'ok' | 'needsTan' | 'locked' | 'error';
+/** `serviceInactive` is never stored: it follows from the purchase of the online service. */
+export type LoginStatus =
+  'ok' | 'needsTan' | 'needsConsent' | 'locked' | 'error' | 'serviceInactive';
 
-export type SecurityMethod = 'pinTan' | 'chipCard' | 'keyFile';
+/** `consent` marks a login of the online service; all others use FinTS. */
+export type SecurityMethod = 'pinTan' | 'chipCard' | 'keyFile' | 'consent';
 
 /** The members of a bank login that are no secret. */
 export interface LoginDetails {

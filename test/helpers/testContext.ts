@@ -9,6 +9,7 @@ import { createAppContext, getUnlockedContext } from '../../src/services/context
 import { createVault } from '../../src/services/vault/createVault';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeNetworkStatus } from '../fakes/fakeNetworkStatus';
+import { createMemoryStoreAccount, TEST_ENTITLEMENT_PUBLIC_KEY } from '../fakes/memoryStoreAccount';
 import {
   createMemoryFileStore,
   createMemoryKeystore,
@@ -42,17 +43,20 @@ function rejectBankAccess() {
 /** Returns the `AppServices` of a fresh install: real encryption and SQLite, fakes for the rest. */
 export function createTestServices(overrides = {}) {
   const databasePath = path.join(temporaryDirectory, `${databaseCount++}.db`);
+  const clock = overrides.clock ?? createFakeClock();
   return {
+    ...createMemoryStoreAccount(clock),
     databasePath,
     bankDirectory: createBankDirectory(),
     biometrics: { getBiometryType: async () => null },
+    browser: { openUrl: jest.fn(async () => {}) },
     clipboard: { copyText: jest.fn() },
-    clock: createFakeClock(),
+    clock,
     config: {
       appVersion: '1.0.0',
       fintsProductId: 'KONTORTESTPRODUCT00000000',
       relayUrl: 'http://127.0.0.1',
-      entitlementPublicKey: '',
+      entitlementPublicKey: TEST_ENTITLEMENT_PUBLIC_KEY,
       supportAddress: 'support@kontor.example',
     },
     crypto: createWebCryptoProvider(webcrypto),

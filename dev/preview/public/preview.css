@@ -114,7 +114,7 @@ body > div[style*='safe-area-inset-top'] {
   }
 }
 
-/* The fake biometric prompt. */
+/* The stand-in for system dialogs. */
 dialog {
   width: 240px;
   padding: 20px;

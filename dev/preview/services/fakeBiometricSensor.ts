@@ -1,29 +1,13 @@
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import type { Biometrics } from '../../../src/platform/biometrics';
 import type { BiometricPrompt, Keystore } from '../../../src/platform/keystore';
+import { showBrowserDialog } from './browserDialog';
 
 const STORAGE_KEY = 'preview.biometricKey';
 
 /** Stands in for the system's prompt. Resolves to `true` if the user simulates a match. */
-function showPrompt({ title, cancelLabel }: BiometricPrompt): Promise<boolean> {
-  const dialog = document.body.appendChild(document.createElement('dialog'));
-  const createButton = (textContent: string, returnValue: string): HTMLElement =>
-    Object.assign(document.createElement('button'), {
-      textContent,
-      onclick: () => dialog.close(returnValue),
-    });
-  dialog.append(
-    title,
-    createButton('Simulate Face ID', 'match'),
-    createButton(cancelLabel, 'cancel'),
-  );
-  dialog.showModal();
-  return new Promise(resolve => {
-    dialog.addEventListener('close', () => {
-      dialog.remove();
-      resolve(dialog.returnValue === 'match');
-    });
-  });
+async function showPrompt({ title, cancelLabel }: BiometricPrompt): Promise<boolean> {
+  return (await showBrowserDialog(title, ['Simulate Face ID'], cancelLabel)) !== null;
 }
 
 export const fakeBiometrics: Biometrics = { getBiometryType: async () => 'faceId' };

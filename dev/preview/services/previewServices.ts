@@ -3,6 +3,7 @@ import type { AppServices } from '../../../src/platform/appServices';
 import { systemClock } from '../../../src/platform/clock';
 import { createWebCryptoProvider } from '../../../src/platform/webCryptoProvider';
 import { loadBackendServices } from '../../backendServices';
+import { showBrowserDialog } from './browserDialog';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFileStore } from './browserFileStore';
 import { browserNetworkStatus } from './browserNetworkStatus';
@@ -13,6 +14,11 @@ import { createWorkerDatabaseDriver } from './workerDatabaseDriver';
 export async function loadPreviewServices(opensUnlocked: boolean): Promise<AppServices> {
   return {
     biometrics: fakeBiometrics,
+    browser: {
+      async openUrl(url) {
+        window.open(url);
+      },
+    },
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     clock: systemClock,
     crypto: createWebCryptoProvider(window.crypto),
@@ -24,6 +30,6 @@ export async function loadPreviewServices(opensUnlocked: boolean): Promise<AppSe
     keyValueStore: AsyncStorage,
     networkStatus: browserNetworkStatus,
     sharing: browserSharing,
-    ...(await loadBackendServices(window.location.origin)),
+    ...(await loadBackendServices(window.location.origin, showBrowserDialog)),
   };
 }

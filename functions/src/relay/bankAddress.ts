@@ -1,5 +1,5 @@
 import bankOrigins from '../bankOrigins.generated.json';
-import { RelayError } from './relayError';
+import { RequestError } from '../http/requestError';
 
 /** Returns the directory's origins and those in the comma-separated `additionalOrigins`. */
 export function listAllowedOrigins(additionalOrigins = ''): string[] {
@@ -22,7 +22,7 @@ export function parseBankAddress(address: string, allowedOrigins: readonly strin
   const url = URL.canParse(address) ? new URL(address) : null;
   // `url.origin` alone would accept credentials and the inner origin of a `blob:` URL.
   if (!url || !allowedOrigins.includes(url.origin) || !url.href.startsWith(`${url.origin}/`)) {
-    throw new RelayError('addressNotAllowed', 'url does not have an allowed bank origin');
+    throw new RequestError('addressNotAllowed', 'url does not have an allowed bank origin');
   }
   return url;
 }

@@ -1,4 +1,4 @@
-import { RelayError } from './relayError';
+import { RequestError } from '../http/requestError';
 
 /** Cloud Functions limits a response to 32 MB. */
 export const MAX_RESPONSE_BYTES = 30 * 1024 * 1024;
@@ -12,7 +12,7 @@ async function readBody(response: Response): Promise<string> {
   for await (const chunk of response.body ?? []) {
     byteCount += chunk.length;
     if (byteCount > MAX_RESPONSE_BYTES) {
-      throw new RelayError('bankUnreachable', `Response exceeds ${MAX_RESPONSE_BYTES} bytes`);
+      throw new RequestError('bankUnreachable', `Response exceeds ${MAX_RESPONSE_BYTES} bytes`);
     }
     chunks.push(chunk);
   }
@@ -37,18 +37,18 @@ export async function forwardMessage(
     // Re-encoding removes the line breaks that some banks insert.
     const answer = Buffer.from(await readBody(response), 'base64').toString('base64');
     if (!answer.startsWith(MESSAGE_PREFIX)) {
-      throw new RelayError(
+      throw new RequestError(
         'bankUnreachable',
         `${url.host} answered HTTP ${response.status} without a FinTS message`,
       );
     }
     return answer;
   } catch (error) {
-    if (error instanceof RelayError) {
+    if (error instanceof RequestError) {
       throw error;
     }
     throw signal.aborted
-      ? new RelayError('bankTimeout', `${url.host} did not answer within ${timeoutMs} ms`)
-      : new RelayError('bankUnreachable', `The request to ${url.host} failed`);
+      ? new RequestError('bankTimeout', `${url.host} did not answer within ${timeoutMs} ms`)
+      : new RequestError('bankUnreachable', `The request to ${url.host} failed`);
   }
 }

@@ -6,6 +6,8 @@ import { Badge } from '../common/Badge';
 export const STATUS_APPEARANCES = {
   ok: { tone: 'success', icon: 'check' },
   needsTan: { tone: 'warning', icon: 'shield' },
+  needsConsent: { tone: 'warning', icon: 'shield' },
+  serviceInactive: { tone: 'warning', icon: 'cloud' },
   locked: { tone: 'error', icon: 'lock' },
   error: { tone: 'error', icon: 'circle-alert' },
 } as const satisfies Record<LoginStatus, object>;

@@ -6,6 +6,7 @@ import { CREATE_TRANSACTIONS } from './005-transactions';
 import { CREATE_PAYMENTS } from './006-payments';
 import { CREATE_CONTRACTS } from './007-contracts';
 import { CREATE_STATEMENTS } from './008-statements';
+import { CREATE_ADD_ONS } from './009-add-ons';
 
 /**
  * The statements of each migration. `PRAGMA user_version` counts those that were applied.
@@ -20,4 +21,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_PAYMENTS,
   CREATE_CONTRACTS,
   CREATE_STATEMENTS,
+  CREATE_ADD_ONS,
 ];

@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking } from 'react-native';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { AppConfig } from '../../config';
 import type { AppServices } from '../appServices';
 import { createBankDirectory } from '../bundledBankDirectory';
 import { systemClock } from '../clock';
+import { createRelayAggregationService } from '../relayAggregationService';
 import { createRelayFintsTransport } from '../relayFintsTransport';
+import { createRelayPurchaseVerifier } from '../relayPurchaseVerifier';
 import { createWebCryptoProvider } from '../webCryptoProvider';
+import { deviceBilling } from './deviceBilling';
 import { deviceBiometrics } from './deviceBiometrics';
 import { deviceDatabaseDriver } from './deviceDatabaseDriver';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
@@ -17,8 +21,11 @@ import { createDeviceSharing } from './deviceSharing';
 
 export function createDeviceServices(config: AppConfig): AppServices {
   return {
+    aggregationService: createRelayAggregationService(config.relayUrl),
     bankDirectory: createBankDirectory(),
+    billing: deviceBilling,
     biometrics: deviceBiometrics,
+    browser: { openUrl: url => Linking.openURL(url) },
     clipboard: { copyText: text => Clipboard.setString(text) },
     clock: systemClock,
     config,
@@ -32,6 +39,7 @@ export function createDeviceServices(config: AppConfig): AppServices {
     // Unlike the instances from `createAsyncStorage`, the default one is excluded from iOS backups.
     keyValueStore: AsyncStorage,
     networkStatus: createDeviceNetworkStatus(),
+    purchaseVerifier: createRelayPurchaseVerifier(config.relayUrl),
     sharing: createDeviceSharing(),
   };
 }

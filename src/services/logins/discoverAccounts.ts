@@ -27,9 +27,9 @@ export function getAccountReference(account: Account): AccountReference {
 }
 
 /** An account that was kept by hand so far has no bank code and number, but may have the IBAN. */
-function findStoredAccount(
+export function findStoredAccount(
   storedAccounts: Account[],
-  account: Omit<BankAccount, 'productName'>,
+  account: AccountReference & Pick<BankAccount, 'currency'>,
 ): Account | undefined {
   return (
     storedAccounts.find(stored => isSameAccount(getAccountReference(stored), account)) ??

@@ -27,5 +27,6 @@ export function getFailureChanges(error: unknown): LoginChanges {
 }
 
 export function allowsAutomaticRefresh(login: Login): boolean {
-  return login.isAutoRefreshEnabled && login.status === 'ok' && login.pin !== null;
+  const hasCredentials = login.pin !== null || login.securityMethod === 'consent';
+  return login.isAutoRefreshEnabled && login.status === 'ok' && hasCredentials;
 }

@@ -12,6 +12,8 @@ import { findSelectedTanMethod } from '../../fints/dialog/clientState';
 import { isSameAccount } from '../../fints/dialog/userParameters';
 import type { Account } from '../../types/account';
 import type { LoginDetails } from '../../types/login';
+import type { IsoDate } from '../../types/primitives';
+import { summariseConsent } from '../onlineService/consents';
 import { getAccountReference } from './discoverAccounts';
 import { getClientState, requestPin, runInDialog, type DialogContext } from './runInDialog';
 
@@ -21,10 +23,16 @@ export interface LoginSummary extends LoginDetails {
   tanMethodName: string | null;
   tanMediumName: string | null;
   lastError: ErrorDescriptor | null;
+  /** Set for a login of the online service. */
+  consentValidUntil: IsoDate | null;
   accounts: Account[];
 }
 
-function summariseLogin(login: Login, accounts: Account[]): LoginSummary {
+async function summariseLogin(
+  database: Database,
+  login: Login,
+  accounts: Account[],
+): Promise<LoginSummary> {
   const state = getClientState(login);
   return {
     id: login.id,
@@ -34,7 +42,7 @@ function summariseLogin(login: Login, accounts: Account[]): LoginSummary {
     userId: login.userId,
     customerId: login.customerId,
     securityMethod: login.securityMethod,
-    status: login.status,
+    ...(await summariseConsent(database, login)),
     lastError: login.lastError,
     lastSyncAt: login.lastSyncAt,
     isAutoRefreshEnabled: login.isAutoRefreshEnabled,
@@ -47,7 +55,8 @@ function summariseLogin(login: Login, accounts: Account[]): LoginSummary {
 
 export async function listLoginSummaries(database: Database): Promise<LoginSummary[]> {
   const accounts = await listAccounts(database);
-  return (await listLogins(database)).map(login => summariseLogin(login, accounts));
+  const logins = await listLogins(database);
+  return Promise.all(logins.map(login => summariseLogin(database, login, accounts)));
 }
 
 /** Asks for the PIN and tries it once. This is the only way to use a locked login again. */

@@ -99,6 +99,9 @@ export async function runLoginDialog<Result>(
   work: DialogWork<Result>,
   options: DialogOptions,
 ): Promise<Result> {
+  if (login.securityMethod === 'consent') {
+    throw new KontorError('onlineService.readOnly', `login ${login.id} does not use FinTS`);
+  }
   const saveChanges = (changes: LoginChanges): Promise<void> =>
     updateLogin(context.database, login.id, changes);
   const pinEntry = options.pinEntry ?? (await obtainPin(context, login));

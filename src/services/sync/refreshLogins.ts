@@ -4,10 +4,14 @@ import { describeError, type ErrorDescriptor } from '../../domain/errors';
 import type { Timestamp } from '../../types/primitives';
 import { allowsAutomaticRefresh } from '../logins/loginStatus';
 import type { DialogContext } from '../logins/runInDialog';
+import type { OnlineServiceContext } from '../onlineService/onlineSession';
+import { syncOnlineLogin } from '../onlineService/syncOnlineLogin';
 import { syncLogin, type SyncProgress, type SyncResult } from './syncLogin';
 
 /** Some banks ask for an approval at every login, so a quick second unlock does not refresh. */
 const MIN_AUTOMATIC_INTERVAL_MS = 30 * 60_000;
+/** PSD2 allows four fetches a day that the user has not started. */
+const MIN_ONLINE_SERVICE_INTERVAL_MS = 6 * 3_600_000;
 
 export type RefreshState =
   | { status: 'running'; progress?: SyncProgress }
@@ -24,15 +28,15 @@ export interface RefreshOptions {
 }
 
 function isDue(login: Login, now: Timestamp): boolean {
-  return (
-    allowsAutomaticRefresh(login) && now - (login.lastSyncAt ?? 0) >= MIN_AUTOMATIC_INTERVAL_MS
-  );
+  const minIntervalMs =
+    login.securityMethod === 'consent' ? MIN_ONLINE_SERVICE_INTERVAL_MS : MIN_AUTOMATIC_INTERVAL_MS;
+  return allowsAutomaticRefresh(login) && now - (login.lastSyncAt ?? 0) >= minIntervalMs;
 }
 
 async function refreshLogin(
-  context: DialogContext,
+  context: DialogContext & OnlineServiceContext,
   login: Login,
-  { onChange }: RefreshOptions,
+  { isAutomatic, onChange }: RefreshOptions,
 ): Promise<BankRefresh> {
   function reportState(state: RefreshState): BankRefresh {
     const refresh = { ...state, loginId: login.id, bankName: login.bankName };
@@ -42,9 +46,12 @@ async function refreshLogin(
 
   reportState({ status: 'running' });
   try {
-    const result = await syncLogin(context, login.id, {
-      onProgress: progress => reportState({ status: 'running', progress }),
-    });
+    const onProgress = (progress: SyncProgress): unknown =>
+      reportState({ status: 'running', progress });
+    const result =
+      login.securityMethod === 'consent'
+        ? await syncOnlineLogin(context, login.id, { isAutomatic, onProgress })
+        : await syncLogin(context, login.id, { onProgress });
     return reportState({ status: 'completed', result });
   } catch (error) {
     context.log.recordError('syncLogin', error);
@@ -54,7 +61,7 @@ async function refreshLogin(
 
 /** Refreshes the logins that have accounts, in parallel. One bank's failure affects no other. */
 export async function refreshLogins(
-  context: DialogContext,
+  context: DialogContext & OnlineServiceContext,
   options: RefreshOptions = {},
 ): Promise<BankRefresh[]> {
   const accounts = await listAccounts(context.database);

@@ -8,6 +8,7 @@ import {
   removeLogin,
   type LoginSummary,
 } from '../../services/logins/manageLogins';
+import { revokeConsent } from '../../services/onlineService/consents';
 import { baseApi, createQueryFn } from './baseApi';
 
 export const {
@@ -49,7 +50,10 @@ export const {
       invalidatesTags: ['Login'],
     }),
     removeLogin: builder.mutation<void, string>({
-      queryFn: createQueryFn(removeLogin),
+      queryFn: createQueryFn(async (context, loginId) => {
+        await revokeConsent(context, loginId);
+        await removeLogin(context, loginId);
+      }),
       invalidatesTags: ['Login', 'Account'],
     }),
   }),

@@ -1,3 +1,6 @@
+import { connectOnlineLogin } from '../../services/onlineService/connectOnlineLogin';
+import type { ApprovalOptions } from '../../services/onlineService/consents';
+import type { ConsentRequest } from '../../types/onlineService';
 import type { AppDispatch, AppThunk } from '..';
 import { describeError, hasErrorCode } from '../../domain/errors';
 import { getUnlockedContext, type UnlockedContext } from '../../services/context';
@@ -81,6 +84,17 @@ export function connectBank(request: LoginRequest, selectAccounts: SelectAccount
 export function addFurtherAccounts(loginId: string, selectAccounts: SelectAccounts): AppThunk {
   return runConnection(
     (context, options) => connectFurtherAccounts(context, loginId, options),
+    selectAccounts,
+  );
+}
+
+export function connectOnlineBank(
+  request: ConsentRequest,
+  selectAccounts: SelectAccounts,
+  approvalOptions: ApprovalOptions,
+): AppThunk {
+  return runConnection(
+    (context, options) => connectOnlineLogin(context, request, { ...options, ...approvalOptions }),
     selectAccounts,
   );
 }

@@ -1,0 +1,116 @@
+import { listAccounts, updateAccount } from '../../database/accountRepository';
+import { saveBankBalance } from '../../database/balanceRepository';
+import { getLogin, updateLogin } from '../../database/loginRepository';
+import { findLastBookingDate } from '../../database/transactionRepository';
+import { getLocalDate } from '../../domain/dates';
+import { describeError, hasErrorCode, KontorError } from '../../domain/errors';
+import type { AggregationAccount, AggregationLogin } from '../../platform/aggregationService';
+import type { Account } from '../../types/account';
+import { renewEntitlements } from '../purchases/managePurchases';
+import { getFetchStartDate } from '../sync/fetchStartDate';
+import type { AccountFailure, SyncOptions, SyncResult } from '../sync/syncLogin';
+import { importTransactions } from '../transactions/importTransactions';
+import { matchesAccount } from './onlineAccounts';
+import { openSession, type OnlineServiceContext } from './onlineSession';
+
+interface OnlineSyncOptions extends Pick<SyncOptions, 'onProgress'> {
+  isAutomatic?: boolean;
+  /** The session of a consent that was just approved. Only then does a bank serve all history. */
+  freshSession?: AggregationLogin;
+}
+
+/** Stores the data and the cursor in one SQL transaction. Returns the number of new transactions. */
+async function syncAccount(
+  { aggregationService, clock, database }: OnlineServiceContext,
+  account: Account,
+  remoteAccounts: AggregationAccount[],
+  includesAllHistory: boolean,
+): Promise<number> {
+  const remoteAccount = remoteAccounts.find(candidate => matchesAccount(candidate, account));
+  if (!remoteAccount) {
+    throw new KontorError(
+      'onlineService.accountNotShared',
+      `the consent lacks account ${account.id}`,
+    );
+  }
+  const since = includesAllHistory
+    ? null
+    : getFetchStartDate(account, await findLastBookingDate(database, account.id));
+  const fetchedAt = clock.getTimestamp();
+  const date = getLocalDate(fetchedAt);
+  const { entries, balance } = await aggregationService.fetchTransactions(remoteAccount, since);
+
+  return database.runAtomically(async scope => {
+    const { insertedCount } = await importTransactions(
+      { database: scope, clock },
+      { accountId: account.id, entries, source: 'onlineService', origin: 'refresh' },
+    );
+    await updateAccount(scope, account.id, { fetchedThroughDate: date });
+    await saveBankBalance(scope, account.id, {
+      balanceMinor: balance.amountMinor,
+      date,
+      fetchedAt,
+    });
+    return insertedCount;
+  });
+}
+
+async function syncAccounts(
+  context: OnlineServiceContext,
+  loginId: string,
+  { freshSession, isAutomatic, onProgress }: OnlineSyncOptions,
+): Promise<SyncResult> {
+  const { aggregationService, clock, database } = context;
+  const session =
+    freshSession ?? (await openSession(context, await getLogin(database, loginId), !isAutomatic));
+  const remoteAccounts = await aggregationService.listAccounts(session);
+  const accounts = (await listAccounts(database)).filter(
+    account => account.loginId === loginId && !account.isArchived,
+  );
+  const accountFailures: AccountFailure[] = [];
+  let insertedCount = 0;
+
+  for (const [index, account] of accounts.entries()) {
+    onProgress?.({ completedCount: index, accountCount: accounts.length });
+    try {
+      insertedCount += await syncAccount(
+        context,
+        account,
+        remoteAccounts,
+        freshSession !== undefined,
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'onlineService.accountNotShared', 'onlineService.bankRefused')) {
+        throw error;
+      }
+      accountFailures.push({ accountName: account.name, error: describeError(error) });
+    }
+  }
+
+  await updateLogin(database, loginId, {
+    status: 'ok',
+    lastError: accountFailures[0]?.error ?? null,
+    lastSyncAt: accountFailures.length < accounts.length ? clock.getTimestamp() : undefined,
+  });
+  return { insertedCount, accountFailures };
+}
+
+/** Fetches the accounts of a login of the online service. A connection error changes nothing. */
+export function syncOnlineLogin(
+  context: OnlineServiceContext,
+  loginId: string,
+  options: OnlineSyncOptions = {},
+): Promise<SyncResult> {
+  return context.loginMutex.runExclusively(loginId, async () => {
+    try {
+      return await context.session.suspendAutoLock(() => syncAccounts(context, loginId, options));
+    } catch (error) {
+      if (hasErrorCode(error, 'onlineService.consentExpired', 'onlineService.historyUnavailable')) {
+        await updateLogin(context.database, loginId, { status: 'needsConsent', lastError: null });
+      } else if (hasErrorCode(error, 'onlineService.entitlementRefused')) {
+        await renewEntitlements(context);
+      }
+      throw error;
+    }
+  });
+}
