@@ -1,6 +1,6 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { encode as encodeQrCode } from 'uqr';
-import { concatenateBytes } from '../../../src/fints/syntax/concatenateBytes';
+import { concatenateBytes } from '../../../src/utils/concatenateBytes';
 import type { TanMethodProfile } from '../bankProfiles';
 import { createRandom, deriveDigits } from '../data/random';
 import { TEST_TAN } from '../testLogins';
