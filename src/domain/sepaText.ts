@@ -12,6 +12,19 @@ const UMLAUT_SPELLINGS: Record<string, string> = {
   ß: 'ss',
 };
 
+/** Latin letters that Unicode does not split into a base letter and an accent. */
+const LETTER_SPELLINGS: Partial<Record<string, string>> = {
+  Æ: 'Ae',
+  æ: 'ae',
+  Đ: 'D',
+  đ: 'd',
+  ı: 'i',
+  Ł: 'L',
+  ł: 'l',
+  Ø: 'O',
+  ø: 'o',
+};
+
 const NON_SEPA_PATTERN = /[^A-Za-z0-9/?:().,'+ -]/gu;
 /** German banks also accept these characters in names. */
 const GERMAN_NAME_CHARACTERS = 'ÄÖÜäöüß&*$%';
@@ -31,8 +44,9 @@ export function transliteratePurpose(text: string): string {
 
 /** Removes accents but keeps umlauts, which the payee check compares. */
 export function transliterateName(text: string): string {
-  return replaceTypographicCharacters(text).replace(/[^ -~ÄÖÜäöü]/g, letter =>
-    letter.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
+  return replaceTypographicCharacters(text).replace(
+    /[^ -~ÄÖÜäöü]/g,
+    letter => LETTER_SPELLINGS[letter] ?? letter.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
   );
 }
 

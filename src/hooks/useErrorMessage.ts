@@ -10,7 +10,8 @@ export function useErrorMessage(): (error: unknown) => string {
       const { code, parameters } = describeError(error);
       return t(code.replace('.', ':errors.'), {
         defaultValue: t('errors.unexpected'),
-        replace: parameters,
+        // i18next writes to this object for a nested key, and Redux state is frozen.
+        replace: { ...parameters },
       });
     },
     [t],

@@ -9,6 +9,11 @@ import { CreateBackupScreen } from '../screens/backup/CreateBackupScreen';
 import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
 import { ArrangeCategoriesScreen } from '../screens/categories/ArrangeCategoriesScreen';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
+import { DebitFormScreen } from '../screens/debits/DebitFormScreen';
+import { MandateDetailScreen } from '../screens/debits/MandateDetailScreen';
+import { MandateEditorScreen } from '../screens/debits/MandateEditorScreen';
+import { MandatesScreen } from '../screens/debits/MandatesScreen';
+import { MemberImportScreen } from '../screens/debits/MemberImportScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { ImportHistoryScreen } from '../screens/import/ImportHistoryScreen';
 import { ImportSepaScreen } from '../screens/import/ImportSepaScreen';
@@ -21,6 +26,8 @@ import { BankLoginScreen } from '../screens/logins/BankLoginScreen';
 import { BankSearchScreen } from '../screens/logins/BankSearchScreen';
 import { LoginDetailScreen } from '../screens/logins/LoginDetailScreen';
 import { LoginsScreen } from '../screens/logins/LoginsScreen';
+import { ConsentScreen } from '../screens/onlineService/ConsentScreen';
+import { OnlineBanksScreen } from '../screens/onlineService/OnlineBanksScreen';
 import { OrdersScreen } from '../screens/payments/OrdersScreen';
 import { PaymentFormScreen } from '../screens/payments/PaymentFormScreen';
 import { PaymentResultScreen } from '../screens/payments/PaymentResultScreen';
@@ -39,6 +46,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { AccountStatementsScreen } from '../screens/statements/AccountStatementsScreen';
 import { StatementsScreen } from '../screens/statements/StatementsScreen';
 import { StatementViewerScreen } from '../screens/statements/StatementViewerScreen';
+import { StoreScreen } from '../screens/store/StoreScreen';
 import {
   EditTransactionScreen,
   NewTransactionScreen,
@@ -67,6 +75,15 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="BankLogin" component={BankLoginScreen} />
       <Stack.Screen name="Logins" component={LoginsScreen} />
       <Stack.Screen name="LoginDetail" component={LoginDetailScreen} />
+      <Stack.Screen name="OnlineBanks" component={OnlineBanksScreen} />
+      <Stack.Screen name="Consent" component={ConsentScreen} />
+
+      <Stack.Screen name="Store" component={StoreScreen} />
+      <Stack.Screen name="DebitForm" component={DebitFormScreen} />
+      <Stack.Screen name="Mandates" component={MandatesScreen} />
+      <Stack.Screen name="MandateDetail" component={MandateDetailScreen} />
+      <Stack.Screen name="MandateEditor" component={MandateEditorScreen} />
+      <Stack.Screen name="MemberImport" component={MemberImportScreen} />
 
       <Stack.Screen name="Transactions" component={TransactionsScreen} />
       <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BankPromptSheet } from '../components/tan/BankPromptSheet';
+import { useEntitlementRenewal } from '../hooks/useAddOns';
 import { useAutoLock } from '../hooks/useAutoLock';
 import { useAutomaticRefresh } from '../hooks/useBankRefresh';
 import { AppStack } from './AppStack';
@@ -9,6 +10,7 @@ import { AppStack } from './AppStack';
 export function UnlockedApp(): ReactElement {
   const recordActivity = useAutoLock();
   useAutomaticRefresh();
+  useEntitlementRenewal();
   return (
     <View style={styles.root} onTouchStart={recordActivity}>
       <AppStack />

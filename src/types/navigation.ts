@@ -2,9 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountType } from './account';
 import type { Bank } from './bank';
+import type { DebitFormParameters } from './mandate';
+import type { ConsentRequest } from './onlineService';
 import type { PaymentTemplate } from './paymentTemplate';
 import type { PlannedKind } from './plannedPayment';
 import type { Timestamp } from './primitives';
+import type { ProductId } from './purchase';
 import type { RuleCondition } from './rule';
 import type { TransactionFilter, TransactionId } from './transaction';
 
@@ -58,6 +61,16 @@ export type AppStackParameters = {
   BankLogin: { bank: Bank };
   Logins: undefined;
   LoginDetail: { loginId: string };
+  OnlineBanks: undefined;
+  Consent: ConsentRequest;
+
+  /** `productId` is the add-on that an action needs. `debitForm` opens once nothing is missing. */
+  Store: { productId: ProductId; accountId?: string; debitForm?: DebitFormParameters } | undefined;
+  DebitForm: DebitFormParameters;
+  Mandates: undefined;
+  MandateDetail: { accountId: string; mandateId: string };
+  MandateEditor: { accountId: string; mandateId?: string };
+  MemberImport: { accountId: string };
 
   Transactions:
     { title?: string; filter?: TransactionFilter; startsSearching?: boolean } | undefined;

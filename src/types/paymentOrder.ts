@@ -1,4 +1,11 @@
-import type { DocumentOrder, PaymentBlock, PostalAddress, TransferTerms } from './paymentDocument';
+import type {
+  DebitDocumentOrder,
+  DebitTerms,
+  DocumentOrder,
+  PaymentBlock,
+  PostalAddress,
+  TransferTerms,
+} from './paymentDocument';
 import type { Schedule, ScheduledTransfer, StandingOrder } from './plannedPayment';
 import type { IsoDate, Money, Timestamp } from './primitives';
 
@@ -18,6 +25,9 @@ export interface ForeignPayload extends ItemsPayload {
   ownerAddress: PostalAddress;
 }
 
+export type DebitPayload = Omit<TransferPayload, 'items'> &
+  DebitTerms & { items: DebitDocumentOrder[] };
+
 /** The payload of each kind of order. */
 export interface OrderPayloads {
   transfer: TransferPayload;
@@ -26,6 +36,8 @@ export interface OrderPayloads {
   internal: TransferPayload;
   batch: TransferPayload;
   foreign: ForeignPayload;
+  debit: DebitPayload;
+  batchDebit: DebitPayload;
   standing: ItemsPayload & { schedule: Schedule };
   standingChange: ItemsPayload & { schedule: Schedule; target: StandingOrder };
   standingDeletion: ItemsPayload & { schedule: Schedule; target: StandingOrder };

@@ -1,6 +1,7 @@
 import type { BankProfile } from '../bankProfiles';
 import { ACCOUNT_JOBS } from './accountJobs';
 import { CARD_JOBS } from './cardJobs';
+import { DEBIT_JOBS } from './debitJobs';
 import { DEPOT_JOBS } from './depotJobs';
 import { HELD_ORDER_JOBS } from './heldOrderJobs';
 import type { Job } from './job';
@@ -15,6 +16,7 @@ const JOBS: Job[] = [
   ...DEPOT_JOBS,
   ...TRANSFER_JOBS,
   ...HELD_ORDER_JOBS,
+  ...DEBIT_JOBS,
   ...STATEMENT_JOBS,
 ];
 

@@ -6,6 +6,7 @@ import type { Account } from '../../types/account';
 import { AmountText } from '../common/AmountText';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
+import { ServiceInactiveBadge } from '../onlineService/ServiceInactiveBadge';
 import { ACCOUNT_TILES } from './accountAppearance';
 import { ConvertedAmount } from './ConvertedAmount';
 
@@ -31,6 +32,7 @@ export function AccountRow({ account, subtitle, onPress }: Props): ReactElement 
           <>
             <AmountText money={balance} />
             <ConvertedAmount money={balance} />
+            <ServiceInactiveBadge loginId={account.loginId} />
           </>
         ) : (
           <Badge label={t('notFetched')} />

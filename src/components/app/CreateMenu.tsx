@@ -3,19 +3,20 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PALETTE } from '../../constants/colours';
+import { useOpenDebitForm } from '../../hooks/useAddOns';
 import type { FormKind } from '../../types/paymentTemplate';
-import { ListCard } from '../common/Card';
-import { ListRow } from '../common/ListRow';
 import { Sheet, type SheetState } from '../common/Sheet';
 import { FeatureTile, GridTile } from '../payments/MenuTiles';
 import { ORDER_TILES } from '../payments/orderAppearance';
 
 const GRID_KINDS = ['instant', 'scheduled', 'standing', 'internal', 'batch', 'foreign'] as const;
+const DEBIT_KINDS = ['debit', 'batchDebit'] as const;
 
 /** The menu of the tab bar's centre button. */
 export function CreateMenu(sheetState: SheetState): ReactElement {
   const { t } = useTranslation(['payments', 'common', 'transactions']);
   const { navigate } = useNavigation();
+  const openDebitForm = useOpenDebitForm();
   const chosenActionRef = useRef<(() => void) | null>(null);
 
   function runAfterClosing(action: () => void): void {
@@ -57,15 +58,21 @@ export function CreateMenu(sheetState: SheetState): ReactElement {
             onPress={() => openForm(kind)}
           />
         ))}
-      </View>
-      <ListCard>
-        <ListRow
+        {DEBIT_KINDS.map(kind => (
+          <GridTile
+            key={kind}
+            {...ORDER_TILES[kind]}
+            title={t(`menu.${kind}`)}
+            onPress={() => runAfterClosing(() => openDebitForm.run({ kind }))}
+          />
+        ))}
+        <GridTile
           icon="banknote"
           tint={PALETTE.amber}
           title={t('transactions:manual.addCash')}
           onPress={() => runAfterClosing(() => navigate('NewTransaction'))}
         />
-      </ListCard>
+      </View>
     </Sheet>
   );
 }

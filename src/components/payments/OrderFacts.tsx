@@ -11,6 +11,7 @@ import type { OrderDetail } from '../../services/payments/loadOrderDetail';
 import type { DocumentOrder, PostalAddress } from '../../types/paymentDocument';
 import type { Schedule } from '../../types/plannedPayment';
 import { DetailList, type Detail } from '../common/DetailRow';
+import { useDebitDetails } from '../debits/useDebitDetails';
 
 function formatAddress({ street, postalCode, town, country }: PostalAddress = {}): string {
   return [street, [postalCode, town].join(' ').trim(), country].filter(Boolean).join(', ');
@@ -99,6 +100,7 @@ export function OrderFacts({ detail }: { detail: OrderDetail }): ReactElement {
           value: 'chargeBearer' in payload ? t(`charges.${payload.chargeBearer}.title`) : null,
         },
         { label: t('fields.executionDate'), value: executeOn && formatDate(executeOn) },
+        ...useDebitDetails('scheme' in payload ? payload : null),
         ...useForecastDetails(detail),
         { label: t('fields.submittedAt'), value: submittedAt ? formatDateTime(submittedAt) : null },
         {

@@ -9,6 +9,8 @@ export const ORDER_TILES: Record<OrderKind, { icon: IconName; tint: string }> = 
   internal: { icon: 'arrow-left-right', tint: PALETTE.green },
   batch: { icon: 'layers', tint: PALETTE.plum },
   foreign: { icon: 'globe', tint: PALETTE.coral },
+  debit: { icon: 'hand-coins', tint: PALETTE.green },
+  batchDebit: { icon: 'users', tint: PALETTE.teal },
   standing: { icon: 'repeat', tint: PALETTE.violet },
   standingChange: { icon: 'pencil', tint: PALETTE.violet },
   standingDeletion: { icon: 'trash-2', tint: PALETTE.grey },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatIban } from '../../domain/iban';
+import { useReturnReason } from '../../hooks/debits/useReturnReason';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { TransactionDetail } from '../../services/transactions/loadTransactionDetail';
 import { DetailList } from '../common/DetailRow';
@@ -12,19 +13,23 @@ const REFERENCE_NAMES = [
   'creditorId',
   'batchReference',
   'bankReference',
-  'returnReason',
 ] as const;
 
 export function TransactionFacts({ transaction, account }: TransactionDetail): ReactElement {
   const { t } = useTranslation(['transactions', 'accounts']);
   const { formatDate, formatMoney } = useFormatters();
-  const { counterpartyIban, originalAmount } = transaction;
+  const describeReason = useReturnReason();
+  const { counterpartyIban, originalAmount, returnReason } = transaction;
   return (
     <>
       <Section title={t('detail.facts')}>
         <DetailList
           details={[
             { label: t('fields.purpose'), value: transaction.purpose },
+            {
+              label: t('fields.returnReason'),
+              value: returnReason && describeReason(returnReason),
+            },
             { label: t('accounts:account'), value: account.name },
             { label: t('fields.bookingDate'), value: formatDate(transaction.bookingDate) },
             { label: t('fields.valueDate'), value: formatDate(transaction.valueDate) },

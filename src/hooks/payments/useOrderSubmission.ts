@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KontorError } from '../../domain/errors';
 import type { OrderDetail } from '../../services/payments/loadOrderDetail';
-import { useCopyOrderMutation, useExportForeignOrderMutation } from '../../store/api/paymentsApi';
+import { useCopyOrderMutation, useExportOrderMutation } from '../../store/api/paymentsApi';
 import { submitPayment } from '../../store/thunks/paymentThunks';
 import type { PayeeCheck, PayeeMismatch } from '../../types/paymentOrder';
 import { useAction, type Action } from '../useAction';
@@ -19,7 +19,7 @@ export interface PayeeQuestion {
   correctNames(): void;
 }
 
-export interface OrderSubmission extends Action {
+export interface OrderSubmission extends Action<[options?: { isExport: boolean }]> {
   /** Set while the bank dialog waits for the user's decision. */
   payeeQuestion: PayeeQuestion | null;
   /** Why the order is still a draft. */
@@ -34,7 +34,7 @@ export function useOrderSubmission({ order, flow, requiresExport }: OrderDetail)
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
   const [copyOrder] = useCopyOrderMutation();
-  const [exportOrder] = useExportForeignOrderMutation();
+  const [exportOrder] = useExportOrderMutation();
   const [payeeQuestion, setPayeeQuestion] = useState<PayeeQuestion | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [correctedOrderId, setCorrectedOrderId] = useState<string | null>(null);
@@ -76,7 +76,7 @@ export function useOrderSubmission({ order, flow, requiresExport }: OrderDetail)
   }
 
   const action = useAction(
-    async () => {
+    async ({ isExport } = { isExport: requiresExport }) => {
       setErrorMessage(null);
       const isRestoreWarningAccepted =
         order.isRestored &&
@@ -89,7 +89,7 @@ export function useOrderSubmission({ order, flow, requiresExport }: OrderDetail)
       if (order.isRestored && !isRestoreWarningAccepted) {
         return;
       }
-      await (requiresExport
+      await (isExport
         ? exportOrder({ orderId: order.id, isRestoreWarningAccepted }).unwrap()
         : sendToBank(isRestoreWarningAccepted));
     },

@@ -5,6 +5,7 @@ import { ListCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { OnlineServiceRow } from '../../components/onlineService/OnlineServiceRow';
 import { PALETTE } from '../../constants/colours';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -22,6 +23,7 @@ export function AddAccountScreen({ navigation }: ScreenProps<'AddAccount'>): Rea
             subtitle={t('logins:list.addHint')}
             onPress={() => navigation.navigate('BankSearch')}
           />
+          <OnlineServiceRow />
         </ListCard>
       </Section>
       <Section title={t('add.byHand')}>

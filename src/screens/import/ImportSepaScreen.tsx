@@ -17,6 +17,7 @@ import { PALETTE } from '../../constants/colours';
 import { useFileReader } from '../../hooks/files/useFileReader';
 import { useSepaPlan } from '../../hooks/files/useSepaPlan';
 import { useAction } from '../../hooks/useAction';
+import { useDebitGate } from '../../hooks/useAddOns';
 import { useConfirmedAction } from '../../hooks/useConfirmation';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
@@ -39,13 +40,14 @@ function SepaPreview({ fileName, file, onFileChange }: PreviewProps): ReactEleme
   const { t } = useTranslation(['files', 'common']);
   const { navigate, goBack } = useNavigation();
   const dispatch = useAppDispatch();
+  const checkDebitAccess = useDebitGate();
   const query = useSepaPlan(file);
   const orders = useMemo(() => listDocumentOrders(file.document), [file]);
 
-  const openPart = useAction(async ({ order, sourceKey }: SepaPart) => {
+  const openPart = useAction(async ({ account, order, sourceKey }: SepaPart) => {
     if (order && isEffective(order)) {
       navigate('PaymentResult', { orderId: order.id });
-    } else {
+    } else if (file.document.kind === 'transfer' || (await checkDebitAccess(account.id))) {
       navigate('PaymentReview', { orderId: await dispatch(saveSepaDraft(file, sourceKey)) });
     }
   });

@@ -93,6 +93,11 @@ export function BankLoginScreen({ navigation, route }: ScreenProps<'BankLogin'>)
               label={t('form.keepByHand')}
               onPress={() => navigation.navigate('NewAccount', { type: 'offline' })}
             />
+            <Button
+              variant="outline"
+              label={t('form.checkOnlineService')}
+              onPress={() => navigation.navigate('OnlineBanks')}
+            />
             <Button variant="text" label={t('form.enterAddress')} onPress={editAddress} />
           </EmptyState>
         </Screen>

@@ -17,6 +17,7 @@ import { AccountSelection } from '../../components/logins/AccountSelection';
 import { LoginNotice } from '../../components/logins/LoginNotice';
 import { LoginSettings } from '../../components/logins/LoginSettings';
 import { LoginStatusBadge } from '../../components/logins/LoginStatusBadge';
+import { ConsentSettings } from '../../components/onlineService/ConsentSettings';
 import { useAccountSelection } from '../../hooks/useAccountSelection';
 import { useBankAction, useBankRefresh } from '../../hooks/useBankRefresh';
 import { useConfirmedAction } from '../../hooks/useConfirmation';
@@ -36,7 +37,11 @@ function LoginFacts({ login }: { login: LoginSummary }): ReactElement {
       details={[
         { label: t('form.userId'), value: login.userId },
         { label: t('form.customerId'), value: login.customerId },
-        { label: t('detail.bankCode'), value: login.bankCode, isMonospaced: true },
+        {
+          label: t('detail.bankCode'),
+          value: login.securityMethod === 'consent' ? null : login.bankCode,
+          isMonospaced: true,
+        },
         {
           label: t('detail.lastUpdated'),
           value: lastSyncAt === null ? t('detail.never') : formatDateTime(lastSyncAt),
@@ -53,7 +58,9 @@ function RemoveLoginButton({ login }: { login: LoginSummary }): ReactElement {
   const removal = useConfirmedAction(
     {
       title: t('detail.removeTitle', { bankName: login.bankName }),
-      message: t('detail.removeMessage'),
+      message: t(
+        login.securityMethod === 'consent' ? 'detail.removeConsentMessage' : 'detail.removeMessage',
+      ),
       confirmLabel: t('detail.removeConfirm'),
       isDestructive: true,
     },
@@ -81,6 +88,8 @@ function LoginDetail({ login }: { login: LoginSummary }): ReactElement {
   const accountAddition = useBankAction(() =>
     runWithSelection(selectAccounts => dispatch(addFurtherAccounts(login.id, selectAccounts))),
   );
+  const requestConsent = (): void =>
+    navigate('Consent', { bankId: login.bankCode, bankName: login.bankName, loginId: login.id });
 
   if (request) {
     return <AccountSelection bankName={login.bankName} request={request} />;
@@ -108,7 +117,11 @@ function LoginDetail({ login }: { login: LoginSummary }): ReactElement {
       </Headline>
       <LoginNotice login={login} />
       <LoginFacts login={login} />
-      <LoginSettings login={login} />
+      {login.consentValidUntil === null ? (
+        <LoginSettings login={login} />
+      ) : (
+        <ConsentSettings login={login} validUntil={login.consentValidUntil} />
+      )}
       <Section title={t('detail.accounts')}>
         {login.accounts.length > 0 && (
           <ListCard>
@@ -126,7 +139,7 @@ function LoginDetail({ login }: { login: LoginSummary }): ReactElement {
           icon="plus"
           label={t('detail.addAccounts')}
           isLoading={accountAddition.isRunning}
-          onPress={accountAddition.run}
+          onPress={login.securityMethod === 'consent' ? requestConsent : accountAddition.run}
         />
       </Section>
       <RemoveLoginButton login={login} />

@@ -30,12 +30,12 @@ export function LoginsScreen({ navigation }: ScreenProps<'Logins'>): ReactElemen
           ) : (
             <>
               <ListCard>
-                {logins.map(({ id, bankName, userId, accounts, status }) => (
+                {logins.map(({ id, bankName, userId, accounts, status, securityMethod }) => (
                   <ListRow
                     key={id}
-                    icon="landmark"
+                    icon={securityMethod === 'consent' ? 'cloud' : 'landmark'}
                     title={bankName}
-                    subtitle={`${userId} · ${t('list.accountCount', { count: accounts.length })}`}
+                    subtitle={`${userId || t('list.onlineService')} · ${t('list.accountCount', { count: accounts.length })}`}
                     trailing={<LoginStatusBadge status={status} />}
                     onPress={() => navigation.navigate('LoginDetail', { loginId: id })}
                   />

@@ -21,6 +21,8 @@ export function MoreScreen(): ReactElement {
     'rules',
     'settings',
     'files',
+    'debits',
+    'store',
   ]);
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
@@ -59,6 +61,12 @@ export function MoreScreen(): ReactElement {
             title={t('files:sepa.title')}
             onPress={() => navigate('ImportSepa')}
           />
+          <ListRow
+            icon="users"
+            tint={PALETTE.green}
+            title={t('debits:register.title')}
+            onPress={() => navigate('Mandates')}
+          />
         </ListCard>
       </Section>
       <Section title={t('files:documents')}>
@@ -87,6 +95,12 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title="Kontor">
         <ListCard>
+          <ListRow
+            icon="store"
+            tint={PALETTE.amber}
+            title={t('store:title')}
+            onPress={() => navigate('Store')}
+          />
           <ListRow
             icon="settings"
             tint={PALETTE.grey}

@@ -52,11 +52,11 @@ function replaceReview(
   );
 }
 
-function DraftMenu(props: Props): ReactElement {
+function DraftMenu(props: Props & { onExport: () => void }): ReactElement {
   const {
     navigation,
     route,
-    detail: { order },
+    detail: { order, isExportable, requiresExport },
   } = props;
   const { t } = useTranslation(['payments', 'common']);
   const [deleteDraft] = useDeleteDraftMutation();
@@ -84,6 +84,12 @@ function DraftMenu(props: Props): ReactElement {
               ? navigation.goBack()
               : navigation.replace('PaymentForm', { template, draftId: order.id }),
         },
+        isExportable &&
+          !requiresExport && {
+            title: t('review.shareFile'),
+            icon: 'share',
+            onPress: props.onExport,
+          },
         { title: t('review.delete'), icon: 'trash-2', tint: PALETTE.coral, onPress: remove.run },
       ]}
     />
@@ -127,7 +133,9 @@ function OrderReview(props: Props): ReactElement {
     <Screen
       title={t('review.title')}
       scrollRef={scrollRef}
-      actions={!isRunning && <DraftMenu {...props} />}
+      actions={
+        !isRunning && <DraftMenu {...props} onExport={() => submission.run({ isExport: true })} />
+      }
       footer={
         <ReviewActions
           detail={detail}

@@ -8,8 +8,10 @@ import type { DebitBlock, PaymentBlock, TransferBlock } from '../../types/paymen
 import type { OrderContent } from '../../types/paymentOrder';
 import type { IsoDate } from '../../types/primitives';
 import { groupBy } from '../../utils/collections';
+import { listDebitLimits, type AccountDebitLimits } from '../debits/debitLimits';
 import { type OrderContext, saveDraft } from '../payments/drafts';
 import { listPaymentAccounts } from '../payments/paymentAccounts';
+import { planDebitBlock } from './planDebitBlock';
 import { type BlockPlan, planTransferBlock } from './planTransferBlock';
 import { getSourcePrefix, type SepaFile } from './readSepaFile';
 
@@ -25,6 +27,7 @@ export interface SepaPart {
 
 export interface SepaPlanInput {
   accounts: readonly PaymentAccount[];
+  debitLimits: readonly AccountDebitLimits[];
   /** The stored orders of this submission of the file, oldest first. */
   orders: readonly OrderListItem[];
   today: IsoDate;
@@ -49,14 +52,11 @@ function getBlockAccount({ owner }: PaymentBlock, { accounts }: SepaPlanInput): 
 function planBlock(
   block: TransferBlock | DebitBlock,
   account: PaymentAccount,
-  today: IsoDate,
+  { debitLimits, today }: SepaPlanInput,
 ): BlockPlan {
-  if ('scheme' in block) {
-    throw new KontorError('files.kindNotOffered', 'direct debits have no order kind', {
-      accountName: account.name,
-    });
-  }
-  return planTransferBlock(block, account, today);
+  return 'scheme' in block
+    ? planDebitBlock(block, account, debitLimits)
+    : planTransferBlock(block, account, today);
 }
 
 /** Splits the file at the banks' batch limits. Throws if any of its orders cannot be sent. */
@@ -64,7 +64,7 @@ export function planSepaParts(file: SepaFile, input: SepaPlanInput): SepaPart[] 
   const ordersByKey = groupBy(input.orders, order => order.sourceKey);
   return file.document.blocks.flatMap((block, blockIndex) => {
     const account = getBlockAccount(block, input);
-    const { maxItemCount, buildContent } = planBlock(block, account, input.today);
+    const { maxItemCount, buildContent } = planBlock(block, account, input);
     const getSourceKey = (index: number): string =>
       `${getSourcePrefix(file)}${blockIndex}:${index}`;
 
@@ -108,6 +108,7 @@ export async function loadSepaParts(
 ): Promise<SepaPart[]> {
   return planSepaParts(file, {
     accounts: await listPaymentAccounts(database),
+    debitLimits: await listDebitLimits({ database, clock }),
     orders: await listOrdersBySource(database, getSourcePrefix(file)),
     today: getLocalDate(clock.getTimestamp()),
   });

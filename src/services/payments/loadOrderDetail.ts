@@ -13,7 +13,8 @@ export interface OrderDetail {
   order: PaymentOrder;
   account: Account;
   flow: MoneyDirection;
-  /** Set for a foreign transfer at a bank that takes it as a file only. */
+  isExportable: boolean;
+  /** Set if the bank takes the order as a file only. */
   requiresExport: boolean;
   warnings: OrderWarning[];
   /** The stored balance, less the payments that were sent after it was fetched. */
@@ -45,12 +46,15 @@ export async function loadOrderDetail(
     ({ id }) => id === order.accountId,
   );
   const account = await getAccount(database, order.accountId);
+  const { flow, writeFile } = getKindDefinition(order.kind);
+  const isExportable = writeFile !== undefined;
   return {
     order,
     account,
     expectedBalanceMinor: await computeExpectedBalance(context, account),
-    flow: getKindDefinition(order.kind).flow,
-    requiresExport: order.kind === 'foreign' && !paymentAccount?.offeredKinds.includes('foreign'),
+    flow,
+    isExportable,
+    requiresExport: isExportable && !paymentAccount?.offeredKinds.includes(order.kind),
     warnings: order.status === 'draft' ? await listOrderWarnings(context, order) : [],
   };
 }

@@ -11,7 +11,7 @@ import { getKindDefinition } from './kinds';
 import { listOrderTransfers, listRecentOrders, RECENT_DAY_COUNT } from './recipients';
 
 export interface OrderWarning {
-  kind: 'unresolved' | 'duplicate' | 'planned' | 'newIban';
+  kind: 'unresolved' | 'duplicate' | 'repeatedMandate' | 'planned' | 'newIban';
   /** The other payment that the first affected item resembles. */
   other: PastTransfer;
   affectedCount: number;
@@ -62,7 +62,7 @@ export async function listOrderWarnings(
   context: OrderContext,
   order: PaymentOrder,
 ): Promise<OrderWarning[]> {
-  const { flow } = getKindDefinition(order.kind);
+  const { flow, findRepetitions } = getKindDefinition(order.kind);
   if (flow === 'none') {
     return [];
   }
@@ -80,13 +80,14 @@ export async function listOrderWarnings(
   const recent = [...ordered, ...booked.filter(transfer => transfer.date >= startDate)];
   const hasThirdPartyPayee = flow === 'outgoing' && order.kind !== 'internal';
 
-  const duplicates = findMatches(items, recent, getContentKey);
+  const duplicates = findRepetitions ? [] : findMatches(items, recent, getContentKey);
   const matchesByKind: [OrderWarning['kind'], PastTransfer[]][] = [
     [
       'unresolved',
       findMatches(items, orders.filter(isUnresolved).flatMap(listOrderTransfers), getAmountKey),
     ],
     ['duplicate', duplicates],
+    ['repeatedMandate', (await findRepetitions?.(context, order)) ?? []],
     ['planned', duplicates.length === 0 ? findMatches(items, planned, getContentKey) : []],
     ['newIban', hasThirdPartyPayee ? findPreviousIbans(items, [...ordered, ...booked]) : []],
   ];

@@ -15,7 +15,7 @@ import { listAllTransactions } from '../../../test/helpers/testData';
 import { deleteDraft, markRestoredOrders } from '../../database/orderRepository';
 import { readPain } from '../../formats/pain/readPain';
 import { copyOrder, saveDraft } from './drafts';
-import { exportForeignOrder } from './exportForeignOrder';
+import { exportOrder } from './exportOrder';
 import { submitOrder } from './submitOrder';
 
 const BANK_IDS = ['musterbank', 'nordbank', 'buergerbank'];
@@ -355,7 +355,7 @@ describe('a foreign transfer', () => {
     const { context, createDraft, loadOrder } = await createPaymentContext({ bankId: 'nordbank' });
     const orderId = await createDraft(FOREIGN_CONTENT);
 
-    await exportForeignOrder(context, orderId);
+    await exportOrder(context, orderId);
 
     const { blocks } = await readPain(context.sharing.shareFile.mock.calls[0][0].content);
     expect(blocks).toMatchObject([

@@ -10,6 +10,7 @@ import type { SummaryRow } from '../../types/bankPrompt';
 import type { ConfirmPayees, OrderStatus } from '../../types/paymentOrder';
 import { limitInputWait } from '../logins/limitInputWait';
 import { runInDialog, type DialogContext } from '../logins/runInDialog';
+import type { EntitlementContext } from '../purchases/entitlements';
 import type { OrderContext } from './drafts';
 import { getKindDefinition } from './kinds';
 import { isKindOffered } from './paymentAccounts';
@@ -76,12 +77,13 @@ async function submitInDialog(
  * is transmitted, such as a failed login, rejects and leaves it a draft.
  */
 export async function submitOrder(
-  context: DialogContext,
+  context: DialogContext & EntitlementContext,
   orderId: string,
   options: SubmitOptions,
 ): Promise<OrderStatus> {
   const order = await getSendableDraft(context, orderId, options);
   const account = await getAccount(context.database, order.accountId);
+  await getKindDefinition(order.kind).checkOrder?.(context, order, account);
   if (account.loginId === null) {
     throw new KontorError('payments.noLogin', `account ${account.id} has no login`);
   }

@@ -2,7 +2,7 @@ import { deleteDraft, findLatestOrder, listOrders } from '../../database/orderRe
 import { listPlannedPayments } from '../../database/plannedPaymentRepository';
 import type { OrderListItem } from '../../domain/payments/orders';
 import { copyOrder, saveDraft } from '../../services/payments/drafts';
-import { exportForeignOrder } from '../../services/payments/exportForeignOrder';
+import { exportOrder } from '../../services/payments/exportOrder';
 import { loadOrderDetail, type OrderDetail } from '../../services/payments/loadOrderDetail';
 import { listPaymentAccounts } from '../../services/payments/paymentAccounts';
 import { refreshPlannedPayments } from '../../services/payments/plannedPayments';
@@ -62,12 +62,9 @@ export const paymentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Order'] }).
       queryFn: createQueryFn(({ database }, orderId) => deleteDraft(database, orderId)),
       invalidatesTags: ['Order'],
     }),
-    exportForeignOrder: builder.mutation<
-      void,
-      { orderId: string; isRestoreWarningAccepted: boolean }
-    >({
+    exportOrder: builder.mutation<void, { orderId: string; isRestoreWarningAccepted: boolean }>({
       queryFn: createQueryFn((context, { orderId, ...options }) =>
-        exportForeignOrder(context, orderId, options),
+        exportOrder(context, orderId, options),
       ),
       invalidatesTags: ['Order'],
     }),
@@ -94,7 +91,7 @@ export const {
   useSaveDraftMutation,
   useCopyOrderMutation,
   useDeleteDraftMutation,
-  useExportForeignOrderMutation,
+  useExportOrderMutation,
   useRecordOutcomeMutation,
   useRefreshPlannedPaymentsMutation,
 } = paymentsApi;

@@ -1,4 +1,5 @@
 import type { OrderKind } from '../../../types/paymentOrder';
+import { BATCH_DEBIT_KIND, DEBIT_KIND } from '../../debits/debitKind';
 import type { OrderKindDefinition } from './orderKind';
 import {
   SCHEDULED_CANCELLATION_KIND,
@@ -22,6 +23,8 @@ const KIND_DEFINITIONS: { [Kind in OrderKind]: OrderKindDefinition<Kind> } = {
   internal: INTERNAL_KIND,
   batch: BATCH_KIND,
   foreign: FOREIGN_KIND,
+  debit: DEBIT_KIND,
+  batchDebit: BATCH_DEBIT_KIND,
   standing: STANDING_KIND,
   standingChange: STANDING_CHANGE_KIND,
   standingDeletion: STANDING_DELETION_KIND,

@@ -1,3 +1,4 @@
+import { getLocalDate } from '../../../domain/dates';
 import { KontorError } from '../../../domain/errors';
 import { checkExecutionDate } from '../../../domain/payments/schedules';
 import { findJobParameters } from '../../../fints/dialog/bankParameters';
@@ -16,9 +17,16 @@ import {
   HKIPZ,
 } from '../../../fints/segments/transfers';
 import { writeDtazv } from '../../../formats/dtazv/writeDtazv';
+import { writeTransfers } from '../../../formats/pain/writeTransfers';
+import type { TransferBlock } from '../../../types/paymentDocument';
 import { getAccountReference } from '../../logins/discoverAccounts';
 import type { OrderKindDefinition } from './orderKind';
-import { buildTransferValues, getAccountOwner, getJobLimits } from './transferDocument';
+import {
+  buildTransferBlock,
+  buildTransferValues,
+  getAccountOwner,
+  getJobLimits,
+} from './transferDocument';
 
 export const TRANSFER_KIND: OrderKindDefinition<'transfer'> = {
   jobs: [HKCCS],
@@ -120,5 +128,18 @@ export const FOREIGN_KIND: OrderKindDefinition<'foreign'> = {
         document,
       }),
     };
+  },
+  writeFile(account, order, createdAt) {
+    const block: TransferBlock = {
+      ...buildTransferBlock(account, order),
+      owner: { ...getAccountOwner(account), address: order.payload.ownerAddress },
+      requestedDate: getLocalDate(createdAt),
+      service: 'foreign',
+      chargeBearer: order.payload.chargeBearer,
+    };
+    return writeTransfers(
+      { messageId: order.reference, blocks: [block] },
+      { version: 'pain.001.001.09', createdAt },
+    );
   },
 };
