@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
@@ -15,6 +16,7 @@ import { Touchable } from '../common/Touchable';
 export function ReconciliationStatus({ account }: { account: Account }): ReactElement | null {
   const { id: accountId, loginId, currency } = account;
   const { t } = useTranslation('insights');
+  const { navigate } = useNavigation();
   const { formatDateRange, formatMoney } = useFormatters();
   const { data: result } = useReconcileAccountQuery(accountId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -52,6 +54,12 @@ export function ReconciliationStatus({ account }: { account: Account }): ReactEl
             title: t('reconciliation.fetchAgain'),
             subtitle: t('reconciliation.fetchAgainHint'),
             onPress: () => fetchSince.run(result.startDate),
+          },
+          {
+            icon: 'file-up',
+            title: t('reconciliation.import'),
+            subtitle: t('reconciliation.importHint'),
+            onPress: () => navigate('ImportHistory', { accountId }),
           },
           {
             icon: 'check',

@@ -30,6 +30,11 @@ function NoTransactions({ account }: { account?: Account }): ReactElement {
           onPress={() => navigate('NewTransaction', { accountId: account.id })}
         />
       )}
+      <Button
+        variant="text"
+        label={t('importFile')}
+        onPress={() => navigate('ImportHistory', { accountId: account?.id })}
+      />
     </EmptyState>
   );
 }
@@ -52,6 +57,16 @@ function ListMenu({
           onPress: () => navigate('NewTransaction', { accountId: account.id }),
         },
         { icon: 'circle-check', title: t('selection.start'), onPress: onSelect },
+        {
+          icon: 'file-up',
+          title: t('importFile'),
+          onPress: () => navigate('ImportHistory', { accountId: account?.id }),
+        },
+        {
+          icon: 'share',
+          title: t('export'),
+          onPress: () => navigate('Export', { accountId: account?.id }),
+        },
         account !== undefined && {
           icon: 'info',
           title: t('accountDetails'),

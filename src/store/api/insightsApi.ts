@@ -21,11 +21,11 @@ export const {
   useSaveContractMutation,
   useDeleteContractMutation,
   useAcceptGapMutation,
-} = baseApi.enhanceEndpoints({ addTagTypes: ['Contract'] }).injectEndpoints({
+} = baseApi.enhanceEndpoints({ addTagTypes: ['Contract', 'Order'] }).injectEndpoints({
   endpoints: builder => ({
     getInsights: builder.query<Insights, IsoDate>({
       queryFn: createQueryFn(({ database }, today) => loadInsights(database, today)),
-      providesTags: ['Account', 'Contract', 'Rate'],
+      providesTags: ['Account', 'Contract', 'Order', 'Rate'],
     }),
     getBalanceHistory: builder.query<BalancePoint[], BalanceHistoryQuery>({
       queryFn: createQueryFn(({ database }, query) => loadBalanceHistory(database, query)),
