@@ -9,6 +9,8 @@ import { writeTransfers } from '../../../src/formats/pain/writeTransfers';
 import type { TransferBlock } from '../../../src/types/paymentDocument';
 import type { Scene } from '../scene';
 
+const TOAST_DURATION_MS = 4000;
+
 const INVOICE_BLOCK: TransferBlock = {
   id: 'INVOICES',
   owner: { name: FAKE_ACCOUNTS.current.holderName, iban: FAKE_ACCOUNTS.current.iban ?? '' },
@@ -100,23 +102,47 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'sepa-file',
+    isFilled: true,
+    async run(context) {
+      const { page, t, captureScreen, pressButton, openTab } = context;
+      async function openPaymentFile(blocks: TransferBlock[]): Promise<void> {
+        await pressButton(t('files:sepa.title'));
+        await chooseFile(context, t('files:chooseFile'), await buildPaymentFile(blocks));
+      }
+
+      await openTab(t('tabs.More'));
+      await openPaymentFile([INVOICE_BLOCK]);
+      await captureScreen('sepa-preview');
+      await pressButton(t('back'));
+
+      await openPaymentFile([INVOICE_BLOCK, SALARY_BLOCK]);
+      for (const number of [1, 2]) {
+        await captureScreen(`sepa-part-${number}`);
+        await pressButton(t('files:sepa.reviewPart', { number, partCount: 2 }));
+        await pressButton(t('payments:review.send'));
+        await page.getByText(t('payments:result.titles.sent')).first().waitFor();
+        await pressButton(t('done'));
+      }
+      await captureScreen('sepa-sent');
+      await pressButton(t('done'));
+
+      await openPaymentFile([INVOICE_BLOCK, SALARY_BLOCK]);
+      await captureScreen('sepa-already-submitted');
+    },
+  },
+  {
     name: 'documents',
     isFilled: true,
     async run(context) {
       const { page, t, captureScreen, pressButton, openTab } = context;
       await openTab(t('tabs.More'));
-      for (const blocks of [[INVOICE_BLOCK], [INVOICE_BLOCK, SALARY_BLOCK]]) {
-        await pressButton(t('files:sepa.title'));
-        await chooseFile(context, t('files:chooseFile'), await buildPaymentFile(blocks));
-        await captureScreen(blocks.length > 1 ? 'sepa-parts' : 'sepa-preview');
-        await pressButton(t('back'));
-      }
-
       await pressButton(t('files:export.title'));
       await page.getByRole('radio', { name: 'CAMT' }).click();
       await captureScreen('export');
       const exportedFile = await receiveSharedFile(context, t('files:export.submit'));
       await page.getByText(t('files:export.done')).waitFor();
+      await page.waitForTimeout(TOAST_DURATION_MS);
       await pressButton(t('back'));
 
       await pressButton(t('files:history.title'));

@@ -18,7 +18,7 @@ export function DocumentRows({ account }: { account?: Account }): ReactElement {
       {!account?.isManual && (
         <ListRow
           icon="file-text"
-          tint={PALETTE.coral}
+          tint={PALETTE.blue}
           title={t('statements.title')}
           onPress={() =>
             parameters ? navigate('AccountStatements', parameters) : navigate('Statements')

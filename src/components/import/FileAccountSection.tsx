@@ -2,16 +2,11 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PALETTE } from '../../constants/colours';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
-import { formatIban } from '../../domain/iban';
 import { type HistoryForm, NEW_ACCOUNT, NO_ACCOUNT } from '../../hooks/files/useHistoryForm';
 import { useThunkQuery } from '../../hooks/files/useThunkQuery';
 import { useAccountSubtitle } from '../../hooks/useAccountSubtitle';
 import { useFormatters } from '../../hooks/useFormatters';
-import {
-  compareIdentities,
-  type FileAccount,
-  findMatchingAccount,
-} from '../../services/import/fileAccounts';
+import type { FileAccount } from '../../services/import/fileAccounts';
 import { previewHistory, sumBookedEntries } from '../../services/import/previewHistory';
 import { runFileTask } from '../../store/thunks/fileThunks';
 import type { Account } from '../../types/account';
@@ -26,6 +21,7 @@ import { FormAmountField, FormTextField } from '../forms/FormTextField';
 import { SelectField } from '../forms/SelectField';
 import { BalanceChoice } from './BalanceChoice';
 import { BookingPreview } from './BookingPreview';
+import { TargetWarning } from './TargetWarning';
 
 interface SectionProps {
   form: HistoryForm;
@@ -136,11 +132,6 @@ export function FileAccountSection({
     options.unshift({ value: NO_ACCOUNT, icon: 'x', tint: PALETTE.grey, title: t('history.skip') });
   }
   const hasOtherCurrency = account !== undefined && account.currency !== fileAccount.currency;
-  const isOtherAccount =
-    account !== undefined &&
-    compareIdentities(fileAccount, account) !== 'same' &&
-    (compareIdentities(fileAccount, account) === 'different' ||
-      findMatchingAccount(fileAccount, accounts) !== undefined);
 
   function chooseTarget(value: string): void {
     target.onChange(value);
@@ -166,16 +157,7 @@ export function FileAccountSection({
             : target.errorMessage
         }
       />
-      {isOtherAccount && (
-        <Banner
-          tone="warning"
-          title={t('history.otherAccountTitle')}
-          message={t('history.otherAccountMessage', {
-            identifier: fileAccount.iban ? formatIban(fileAccount.iban) : fileAccount.number,
-            name: account.name,
-          })}
-        />
-      )}
+      <TargetWarning fileAccount={fileAccount} accounts={accounts} target={target.value} />
       {target.value === NEW_ACCOUNT && <NewAccountFields {...sectionProps} />}
       {target.value !== NO_ACCOUNT && !hasOtherCurrency && (
         <QueryView query={query}>

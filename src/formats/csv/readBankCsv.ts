@@ -35,6 +35,7 @@ interface CsvLine {
 const BALANCE_LABEL_PATTERN =
   /^((anfangs|end)saldo|(alter|neuer) kontostand|(opening|closing) balance):?$/i;
 const TOTAL_LABEL_PATTERN = /^(summe|gesamt|saldo|kontostand|(grand |sub)?total)/i;
+const EMBEDDED_IBAN_PATTERN = /\b[A-Z]{2}\d\d(?: ?[A-Z0-9]{4}){3,7}(?: ?\d{1,3})?\b/g;
 const MAX_NOTE_CELL_COUNT = 2;
 
 /** Recognises balance, total and note rows. Any other row must be a valid booking. */
@@ -115,6 +116,12 @@ function findHeadingCurrency(
   return match ? findCurrency((match[1] ?? match[2]).toUpperCase()) : undefined;
 }
 
+/** Many banks name the account above the header instead of in a column. */
+function findTitleIban(titleRows: TableRow[]): string {
+  const matches = titleRows.flatMap(row => row.cells.join(';').match(EMBEDDED_IBAN_PATTERN) ?? []);
+  return matches.length === 1 ? matches[0] : '';
+}
+
 /** Reads the CSV export of a bank, of PayPal or of Kontor: one statement per account and currency. */
 export async function readBankCsv(
   source: TextSource,
@@ -127,6 +134,7 @@ export async function readBankCsv(
   }
   const headings = rows[mapping.headerRowIndex]?.cells ?? [];
   const columnCount = headings.length || rows[0].cells.length;
+  const titleIban = findTitleIban(rows.slice(0, mapping.headerRowIndex + 1));
   const currency = findHeadingCurrency(headings, mapping) ?? options.defaultCurrency ?? 'EUR';
 
   const readLine = (row: TableRow): CsvLine | null => {
@@ -147,7 +155,7 @@ export async function readBankCsv(
     return (
       entry && {
         entry,
-        accountText: getCell(row, account),
+        accountText: getCell(row, account) || titleIban,
         splitNumber: Number(getCell(row, splitNumber)),
       }
     );

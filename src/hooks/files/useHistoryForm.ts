@@ -1,12 +1,9 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { compareIdentities } from '../../domain/accountIdentity';
 import { KontorError } from '../../domain/errors';
 import { parseAmountInput } from '../../domain/money';
-import {
-  compareIdentities,
-  type FileAccount,
-  findMatchingAccount,
-} from '../../services/import/fileAccounts';
+import { type FileAccount, findMatchingAccount } from '../../services/import/fileAccounts';
 import type { HistoryAssignment } from '../../services/import/importHistory';
 import {
   assertSameCurrency,

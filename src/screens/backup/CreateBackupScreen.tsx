@@ -100,7 +100,7 @@ export function CreateBackupScreen({ navigation }: ScreenProps<'CreateBackup'>):
         {statementCount > 0 && (
           <SwitchRow
             icon="file-text"
-            tint={PALETTE.coral}
+            tint={PALETTE.blue}
             title={t('create.includeStatements')}
             subtitle={t('files:statements.count', { count: statementCount })}
             isOn={form.watch('includesStatements')}

@@ -116,6 +116,7 @@ function ImportSteps({
   const { fileAccounts } = content;
   return (
     <HistoryPreviewStep
+      key={fileAccounts.length}
       fileName={file.name}
       fileAccounts={fileAccounts}
       accounts={accounts}
@@ -128,7 +129,6 @@ function ImportSteps({
         }
       }}
       onImported={setResult}
-      key={fileAccounts.length}
     />
   );
 }

@@ -32,7 +32,7 @@ function StatementList({ account }: { account: StatementAccount }): ReactElement
         key={statement.id}
         {...getTexts(statement)}
         icon="file-text"
-        tint={statement.isRead ? PALETTE.grey : PALETTE.coral}
+        tint={statement.isRead ? PALETTE.grey : PALETTE.teal}
         trailing={
           statement.isRead ? undefined : <Badge tone="info" label={t('statements.unread')} />
         }

@@ -1,11 +1,13 @@
-import { getGermanBankCode } from '../../domain/iban';
-import type { AccountStatement, StatementAccount } from '../../formats/accountStatement';
+import {
+  type AccountIdentity,
+  compareIdentities,
+  getIdentityKey,
+} from '../../domain/accountIdentity';
+import type { AccountStatement } from '../../formats/accountStatement';
 import type { Account } from '../../types/account';
 import type { CurrencyCode } from '../../types/primitives';
 import type { DatedBalance, EntrySource, StatementEntry } from '../../types/statement';
 import { groupBy } from '../../utils/collections';
-
-type AccountIdentity = Pick<StatementAccount, 'iban' | 'bankCode' | 'number'>;
 
 /** All that a file holds for one account in one currency. */
 export interface FileAccount extends AccountIdentity {
@@ -14,37 +16,6 @@ export interface FileAccount extends AccountIdentity {
   openingBalance: DatedBalance | null;
   closingBalance: DatedBalance | null;
   entries: StatementEntry[];
-}
-
-const GERMAN_NUMBER_LENGTH = 10;
-
-/** Returns the bank code and the number without leading zeros; `''` for what is unknown. */
-function getNationalIdentity({ iban, bankCode, number }: AccountIdentity): [string, string] {
-  const ibanBankCode = iban && getGermanBankCode(iban);
-  const digits = number ?? (ibanBankCode ? iban.slice(-GERMAN_NUMBER_LENGTH) : '');
-  return [bankCode ?? ibanBankCode ?? '', digits.replace(/^0+|\s/g, '')];
-}
-
-function getIdentityKey({ account }: AccountStatement): string {
-  const [bankCode, number] = getNationalIdentity(account);
-  return number ? `${bankCode}/${number}` : (account.iban ?? '');
-}
-
-/** Returns `unknown` if the two have no kind of identifier in common. */
-export function compareIdentities(
-  first: AccountIdentity,
-  second: AccountIdentity,
-): 'same' | 'different' | 'unknown' {
-  if (first.iban && second.iban) {
-    return first.iban === second.iban ? 'same' : 'different';
-  }
-  const [firstBankCode, firstNumber] = getNationalIdentity(first);
-  const [secondBankCode, secondNumber] = getNationalIdentity(second);
-  if (!firstNumber || !secondNumber) {
-    return 'unknown';
-  }
-  const isSameBank = !firstBankCode || !secondBankCode || firstBankCode === secondBankCode;
-  return isSameBank && firstNumber === secondNumber ? 'same' : 'different';
 }
 
 export function findMatchingAccount(
@@ -70,7 +41,8 @@ export function listFileAccounts(
   statements: readonly AccountStatement[],
   source: EntrySource,
 ): FileAccount[] {
-  return [...groupBy(statements, getIdentityKey).values()].flatMap(accountStatements => {
+  const statementsByAccount = groupBy(statements, ({ account }) => getIdentityKey(account));
+  return [...statementsByAccount.values()].flatMap(accountStatements => {
     const openings = accountStatements.map(statement => statement.openingBalance);
     const closings = accountStatements.map(statement => statement.closingBalance);
     const allEntries = accountStatements.flatMap(statement => statement.entries);

@@ -1,5 +1,11 @@
+import { FAKE_ACCOUNTS } from '../../../dev/fake-bank/data/accounts';
+import {
+  answerPrompts,
+  connectFakeLogin,
+  createBankContext,
+} from '../../../test/helpers/bankContext';
 import { buildCsvFile, buildMt940File } from '../../../test/helpers/bankFiles';
-import { COUNTERPARTY_IBAN, OWNER_IBAN } from '../../../test/helpers/formatSamples';
+import { OWNER_IBAN } from '../../../test/helpers/formatSamples';
 import { createTestContext } from '../../../test/helpers/testContext';
 import {
   createAccount,
@@ -9,7 +15,7 @@ import {
   listAllTransactions,
 } from '../../../test/helpers/testData';
 import { getAccount, listAccounts } from '../../database/accountRepository';
-import { compareIdentities } from './fileAccounts';
+import { formatIban } from '../../domain/iban';
 import { importHistory } from './importHistory';
 import { previewHistory } from './previewHistory';
 import { readHistoryFile } from './readHistoryFile';
@@ -35,6 +41,16 @@ describe('readHistoryFile', () => {
     ]);
   });
 
+  it('finds the IBAN in the title rows of a table', async () => {
+    const content = buildCsvFile(
+      `Konto:;${formatIban(OWNER_IBAN)} Giro`,
+      HEADER,
+      '15.01.2027;A;-1,00;EUR',
+    );
+
+    expect(await readAccounts(content)).toMatchObject([{ iban: OWNER_IBAN }]);
+  });
+
   it('separates currencies', async () => {
     const content = buildCsvFile(HEADER, '15.01.2027;A;-1,00;EUR', '15.01.2027;B;-2,00;USD');
 
@@ -46,22 +62,6 @@ describe('readHistoryFile', () => {
     ['files.onlyPending', buildCsvFile('Datum;Betrag;Status', '15.01.2027;-1,00;Vorgemerkt')],
   ])('rejects with %s', async (code, content) => {
     await expect(readHistoryFile(content)).rejects.toMatchObject({ code });
-  });
-});
-
-describe('compareIdentities', () => {
-  const buildIdentity = values => ({ iban: null, bankCode: null, number: null, ...values });
-
-  it.each([
-    ['same', { bankCode: '37040044', number: '0532013000' }],
-    ['same', { number: '532013000' }],
-    ['different', { bankCode: '10000000', number: '532013000' }],
-    ['different', { iban: COUNTERPARTY_IBAN }],
-    ['unknown', {}],
-  ])('gives %s for an IBAN and %j', (expected, values) => {
-    expect(compareIdentities(buildIdentity({ iban: OWNER_IBAN }), buildIdentity(values))).toBe(
-      expected,
-    );
   });
 });
 
@@ -158,5 +158,25 @@ describe('importHistory', () => {
     await expect(importing).rejects.toMatchObject({ code: 'files.currencyMismatch' });
     expect(await listAccounts(context.database)).toEqual([account]);
     expect(await listAllTransactions(context)).toEqual([]);
+  });
+});
+
+describe('an account that was created from a file', () => {
+  it('is continued when its bank is connected', async () => {
+    const { context } = await createBankContext();
+    const [fileAccount] = await readAccounts(
+      buildMt940File([{}], { number: FAKE_ACCOUNTS.current.number }),
+    );
+    const { accountIds } = await importHistory(context, [
+      { fileAccount, target: { name: 'Giro' } },
+    ]);
+    answerPrompts(context);
+
+    await connectFakeLogin(context);
+
+    const accounts = await listAccounts(context.database);
+    expect(accounts.filter(({ number }) => number === FAKE_ACCOUNTS.current.number)).toMatchObject([
+      { id: accountIds[0], isManual: false },
+    ]);
   });
 });

@@ -1,10 +1,11 @@
 import { getAccount, updateAccount } from '../../database/accountRepository';
 import { findFirstBookingDate, saveClosingBalance } from '../../database/bookedHistoryRepository';
 import type { Database } from '../../database/database';
+import { compareIdentities } from '../../domain/accountIdentity';
 import type { ProgressOptions } from '../../formats/progress';
 import { addAccounts } from '../accounts/manageAccounts';
 import { type ImportResult, importTransactions } from '../transactions/importTransactions';
-import { compareIdentities, type FileAccount } from './fileAccounts';
+import { type FileAccount } from './fileAccounts';
 import {
   assertSameCurrency,
   type HistoryContext,

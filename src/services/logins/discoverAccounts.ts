@@ -1,5 +1,6 @@
 import { listAccounts, updateAccount, type NewAccount } from '../../database/accountRepository';
 import type { Database } from '../../database/database';
+import { compareIdentities } from '../../domain/accountIdentity';
 import type { Dialog } from '../../fints/dialog/dialog';
 import { isSameAccount } from '../../fints/dialog/userParameters';
 import { fetchAccounts, type BankAccount } from '../../fints/jobs/fetchAccounts';
@@ -26,7 +27,7 @@ export function getAccountReference(account: Account): AccountReference {
   return { bankCode: bankCode ?? '', number: number ?? '', subaccount, iban, bic };
 }
 
-/** An account that was kept by hand so far has no bank code and number, but may have the IBAN. */
+/** An account that was kept by hand so far has no bank code, but may have the IBAN or the number. */
 export function findStoredAccount(
   storedAccounts: Account[],
   account: AccountReference & Pick<BankAccount, 'currency'>,
@@ -34,8 +35,10 @@ export function findStoredAccount(
   return (
     storedAccounts.find(stored => isSameAccount(getAccountReference(stored), account)) ??
     storedAccounts.find(
-      ({ number, iban, currency }) =>
-        number === null && iban !== null && iban === account.iban && currency === account.currency,
+      stored =>
+        (stored.isManual || stored.number === null) &&
+        stored.currency === account.currency &&
+        compareIdentities(stored, account) === 'same',
     )
   );
 }
