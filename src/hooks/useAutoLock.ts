@@ -9,8 +9,11 @@ const CHECK_INTERVAL_MS = 1000;
 /** In the foreground the user needs time to read, however short the chosen delay is. */
 const MIN_FOREGROUND_SECONDS = 120;
 
-/** Locks the app after the chosen delay without activity. Returns the handler for touches. */
-export function useAutoLock(): () => void {
+/**
+ * Locks the app after the chosen delay without activity. Returns a responder handler that records
+ * a touch without claiming it.
+ */
+export function useAutoLock(): () => false {
   const { clock, session } = useAppContext();
   const dispatch = useAppDispatch();
   const delaySeconds = useAppSelector(state => state.preferences.autoLockSeconds);
@@ -52,5 +55,6 @@ export function useAutoLock(): () => void {
 
   return () => {
     lastActivityRef.current = clock.getTimestamp();
+    return false;
   };
 }

@@ -12,7 +12,7 @@ export function UnlockedApp(): ReactElement {
   useAutomaticRefresh();
   useEntitlementRenewal();
   return (
-    <View style={styles.root} onTouchStart={recordActivity}>
+    <View style={styles.root} onStartShouldSetResponderCapture={recordActivity}>
       <AppStack />
       <BankPromptSheet />
     </View>
