@@ -54,12 +54,13 @@ function transliterateOrder(order: DocumentOrder, position: number): void {
   order.purpose = purpose;
 }
 
-function serialisePayments(blocks: PaymentBlock[]): string {
+function serialisePayments({ blocks }: PaymentDocument): string {
   return JSON.stringify(
-    blocks.map(({ owner, requestedDate, orders }) => [
-      owner.iban,
-      requestedDate,
-      orders.map(({ counterparty, amountMinor, currency, purpose, creditorReference }) => [
+    blocks.map(block => [
+      'service' in block ? block.service : 'debit',
+      block.owner.iban,
+      block.requestedDate,
+      block.orders.map(({ counterparty, amountMinor, currency, purpose, creditorReference }) => [
         counterparty.iban ?? counterparty.accountNumber,
         amountMinor,
         currency,
@@ -83,7 +84,7 @@ export async function readSepaFile(
   const orders = listDocumentOrders(document);
   await mapInSlices(orders, transliterateOrder);
 
-  const payments = utf8fromStringLoose(document.kind + serialisePayments(document.blocks));
+  const payments = utf8fromStringLoose(serialisePayments(document));
   const file = {
     document,
     fingerprint: toHex(await crypto.computeSha256(payments)),

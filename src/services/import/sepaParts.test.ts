@@ -170,6 +170,17 @@ describe('prepareSepaPart', () => {
     expect(await sendPart(file, 1)).toBe('sent');
   });
 
+  it('replaces a draft when the file has a corrected name', async () => {
+    const file = await readBlocks({ orders: [buildItem({ name: 'Misspelt' })] });
+    await prepareSepaPart(context, file, (await loadSepaParts(context, file))[0].sourceKey);
+
+    await sendPart(await readBlocks({}), 0);
+
+    expect(await listOrders(context.database)).toMatchObject([
+      { counterpartyName: buildItem().counterparty.name },
+    ]);
+  });
+
   it('continues a repeated submission when the file is read again', async () => {
     const file = await readBlocks({}, { orders: buildItems(2) });
     await sendPart(file, 0);

@@ -114,15 +114,16 @@ export async function loadSepaParts(
   });
 }
 
-/** Keeps a draft, which may hold a corrected payee name, unless its date is no longer possible. */
-async function ensureDraft(
+/** Replaces an earlier draft, whose date may have passed or whose names the file has corrected. */
+function savePartDraft(
   context: OrderContext,
   { sourceKey, content, order }: SepaPart,
 ): Promise<string> {
-  const draft = order?.status === 'draft' ? order : undefined;
-  return draft && draft.executeOn === content.executeOn
-    ? draft.id
-    : saveDraft(context, { ...content, sourceKey }, draft?.id);
+  return saveDraft(
+    context,
+    { ...content, sourceKey },
+    order?.status === 'draft' ? order.id : undefined,
+  );
 }
 
 /**
@@ -142,8 +143,8 @@ export function prepareSepaPart(
       throw new KontorError('payments.alreadySubmitted', 'the part is not open');
     }
     for (const part of parts.filter(other => other !== chosenPart && other.order === null)) {
-      await ensureDraft(context, part);
+      await savePartDraft(context, part);
     }
-    return ensureDraft(context, chosenPart);
+    return savePartDraft(context, chosenPart);
   });
 }
