@@ -39,7 +39,7 @@ export async function pickMemberList(app: AppPage, text?: string): Promise<void>
   const content = text ?? (await (await fetch(new URL(MEMBER_LIST_PATH, app.page.url()))).text());
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    app.pressButton(app.t('debits:import.choose')),
+    app.pressButton(new RegExp(`${app.t('files:chooseFile')}|${app.t('files:chooseAnotherFile')}`)),
   ]);
   await fileChooser.setFiles({
     name: 'Mitglieder.csv',

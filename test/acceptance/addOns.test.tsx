@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FAKE_MEMBERS, formatMemberList, TEST_CREDITOR_ID } from '../../dev/fake-bank/data/members';
 import { TEST_TAN } from '../../dev/fake-bank/testLogins';
 import { updateAccount } from '../../src/database/accountRepository';
+import { updateMandate } from '../../src/database/mandateRepository';
 import { KontorError } from '../../src/domain/errors';
 import { purchaseAddOn } from '../../src/services/purchases/managePurchases';
 import { buildDebitFile, createDebitContext } from '../helpers/debitContext';
@@ -28,7 +29,7 @@ async function pickMemberList(context, text) {
   });
   await openFromMore(context, 'Mandates');
   await pressButton('Import members');
-  await pressButton('Choose a CSV file');
+  await pressButton(/^Choose/);
 }
 
 describe('acceptance check 11', () => {
@@ -154,6 +155,44 @@ describe('the mandate register', () => {
 
     await screen.findByText('Order sent');
     expect((await listMandates()).map(({ collections }) => collections.length)).toEqual([1, 0, 1]);
+  });
+
+  it('leaves a member without a fee out of the fees', async () => {
+    const { context, listMandates } = await createDebitContext();
+    await updateMandate(context.database, (await listMandates())[0].id, { feeMinor: null });
+    await choosePaymentType(context, 'Batch direct debit');
+    await fillField('Purpose', 'Beitrag 2027');
+
+    await pressButton('Review order');
+
+    expect(await screen.findByText('2 payments')).toBeOnTheScreen();
+  });
+
+  it('shares a collection as a file from its review', async () => {
+    const { context } = await createDebitContext();
+    await choosePaymentType(context, 'Batch direct debit');
+    await fillField('Purpose', 'Beitrag 2027');
+    await pressButton('Review order');
+
+    await pressButton('More actions');
+    await pressButton('Share as a file');
+
+    expect(await screen.findByText('Shared as a file')).toBeOnTheScreen();
+  });
+
+  it('stores a mandate that is entered by hand', async () => {
+    const { context, listMandates } = await createDebitContext({ memberCount: 0 });
+    await openFromMore(context, 'Mandates');
+    await pressButton('New mandate');
+    await fillField('Name', 'Ida Otto');
+    await fillField('IBAN', FAKE_MEMBERS[0].iban);
+    await fillField('Mandate reference', 'M-1');
+    await fillField('Mandate date', '15012026');
+
+    await pressButton('Save');
+
+    await screen.findByText('1 active mandate');
+    expect(await listMandates()).toMatchObject([{ name: 'Ida Otto', signedOn: '2026-01-15' }]);
   });
 
   it('offers a returned debit for collecting again', async () => {

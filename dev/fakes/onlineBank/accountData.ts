@@ -22,6 +22,7 @@ export const ONLINE_ACCOUNTS = [
     cashAccountType: 'CACC',
   },
   { resourceId: 'space-0027', currency: 'EUR', name: 'Urlaubskasse', cashAccountType: 'SVGS' },
+  { resourceId: 'all-currencies', currency: 'XXX', name: 'Alle Währungen' },
 ];
 
 interface Entry {

@@ -16,6 +16,8 @@ const FULL_HISTORY_DAY_COUNT = 3650;
 const BASIC_HISTORY_DAY_COUNT = 89;
 /** Nearest to the booked balance first. */
 const BALANCE_TYPES = ['interimBooked', 'closingBooked', 'expected', 'interimAvailable'];
+/** Marks the sum of an account's currency subaccounts, which would count their money twice. */
+const MULTI_CURRENCY_CODE = 'XXX';
 
 const pageSchema = z.object({
   transactions: z.object({
@@ -36,7 +38,9 @@ export async function listAccounts(access: BankAccess): Promise<Account[]> {
     `${access.profile.apiUrl}/accounts`,
     z.object({ accounts: z.array(accountSchema) }),
   );
-  return accounts.filter(account => account.status !== 'deleted');
+  return accounts.filter(
+    account => account.status !== 'deleted' && account.currency !== MULTI_CURRENCY_CODE,
+  );
 }
 
 function buildAccountUrl({ profile }: BankAccess, resourceId: string): string {

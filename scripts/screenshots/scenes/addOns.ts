@@ -14,6 +14,8 @@ import { TEST_TAN } from '../../../dev/fake-bank/testLogins';
 import type { Scene, SceneContext } from '../scene';
 
 const BANK_NAME = 'Flinkbank';
+/** All scenes share one fake bank, whose balances the fees of all members would distort. */
+const MEMBERS = FAKE_MEMBERS.filter((member, index) => index % 40 === 0 || member.returnReason);
 
 async function captureText(app: SceneContext, text: string, screenName: string): Promise<void> {
   await app.page.getByText(text).filter({ visible: true }).last().waitFor();
@@ -58,13 +60,13 @@ async function captureMemberImport(app: SceneContext): Promise<void> {
   await app.pressButton(t('debits:import.title'));
   await app.captureScreen('import');
   await pickMemberList(app, 'Name;IBAN\nAnna Bauer;DE00');
-  await captureText(app, t('debits:import.failed'), 'import-error');
+  await captureText(app, t('files:refused'), 'import-error');
   await pickMemberList(app, `${formatMemberList(2015, FAKE_MEMBERS.slice(0, 3))}Otto;Ida;;;;`);
   await captureText(app, t('debits:import.oldMessage'), 'import-old');
   await app.pressButton(t('back'));
-  await pickMemberList(app);
+  await pickMemberList(app, formatMemberList(new Date().getFullYear() - 1, MEMBERS));
   await captureText(app, 'Mitglieder.csv', 'import-review');
-  await app.pressButton(t('debits:import.confirm', { count: FAKE_MEMBERS.length }));
+  await app.pressButton(t('debits:import.confirm', { count: MEMBERS.length }));
 }
 
 async function captureCollection(app: SceneContext): Promise<void> {
@@ -89,6 +91,9 @@ async function captureCollection(app: SceneContext): Promise<void> {
 
 async function captureDirectDebits(app: SceneContext): Promise<void> {
   const { t } = app;
+  await app.pressButton(t('create'));
+  await captureText(app, t('payments:menu.batchDebit'), 'picker');
+  await app.page.keyboard.press('Escape');
   await openFromMore(app, t('debits:register.title'));
   await pressButton(app, t('debits:fields.account'));
   await app.page.getByRole('radio', { name: 'Vereinskonto' }).click();
@@ -103,6 +108,9 @@ async function captureDirectDebits(app: SceneContext): Promise<void> {
   await app.captureScreen('mandate');
   await app.pressButton(t('debits:detail.collectAgain'));
   await captureText(app, t('debits:form.finalHint'), 'single-form');
+  await pressButton(app, t('debits:fields.payer'));
+  await captureText(app, t('debits:editor.add'), 'payer');
+  await app.page.keyboard.press('Escape');
   await app.pressButton(t('close'));
   await app.pressButton(t('moreActions'));
   await app.pressButton(t('edit'));

@@ -31,11 +31,13 @@ export function MemberSelection({ form, mandates }: Props): ReactElement {
   }
 
   function renderMandate(mandate: MandateRecord): ReactElement {
-    const isSelected = selectedIds.includes(mandate.id);
+    const isExempt = showsFees && mandate.feeMinor === null;
+    const isSelected = !isExempt && selectedIds.includes(mandate.id);
     return (
       <MandateRow
         key={mandate.id}
         mandate={showsFees ? mandate : { ...mandate, feeMinor: null }}
+        {...(isExempt && { isDisabled: true, subtitle: t('form.noFee') })}
         role="checkbox"
         aria-checked={isSelected}
         leading={

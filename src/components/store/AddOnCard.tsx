@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/colours';
@@ -41,10 +41,12 @@ interface Props extends PropsWithChildren {
   addOn: AddOn;
   /** Absent until the store has answered. */
   product: StoreProduct | undefined;
+  /** Stands above the benefits. */
+  notice?: ReactNode;
 }
 
 /** One add-on with its status and benefits. `children` are its settings and next steps. */
-export function AddOnCard({ addOn, product, children }: Props): ReactElement {
+export function AddOnCard({ addOn, product, notice, children }: Props): ReactElement {
   const { t } = useTranslation('store');
   const styles = useStyles();
   const { productId, status } = addOn;
@@ -69,6 +71,7 @@ export function AddOnCard({ addOn, product, children }: Props): ReactElement {
         </View>
       </View>
       <View style={styles.body}>
+        {notice}
         <StatusNote addOn={addOn} />
         {BENEFIT_KEYS.map(key => (
           <View key={key} style={styles.benefit}>

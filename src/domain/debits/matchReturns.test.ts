@@ -33,6 +33,7 @@ describe('matchReturns', () => {
   it.each([
     ['no return reason', { returnReason: null }],
     ['another creditor ID', { creditorId: 'AT61ZZZ01234567890' }],
+    ['the end-to-end ID of a collection made elsewhere', { endToEndId: 'OTHER-1' }],
     ['a smaller amount', { amountMinor: -3_00 }],
     ['another mandate', { endToEndId: 'MARCH-1', mandateId: 'M-2' }],
   ])('ignores a debit with %s', (_description, overrides) => {

@@ -22,8 +22,8 @@ function isPlausibleReturn(booking: ReturnCandidate, collection: Collection): bo
 
 /**
  * Returns `collections`, which are sorted newest first, with their returns among `bookings`.
- * The end-to-end ID decides. A mandate reference alone counts only with a return reason, because
- * another creditor who debits the account can use the same reference.
+ * The end-to-end ID decides. Without one, a mandate reference counts only with a return reason,
+ * because another creditor who debits the account can use the same reference.
  */
 export function matchReturns(
   collections: readonly Collection[],
@@ -35,12 +35,19 @@ export function matchReturns(
   );
   const returns = new Map<Collection, DebitReturn>();
 
+  function listCandidates({
+    endToEndId,
+    mandateId,
+    returnReason,
+  }: ReturnCandidate): Collection[] | undefined {
+    if (endToEndId) {
+      return byEndToEndId.get(getReferenceKey(endToEndId));
+    }
+    return mandateId && returnReason ? byMandate.get(getReferenceKey(mandateId)) : undefined;
+  }
+
   for (const booking of bookings) {
-    const { endToEndId, mandateId, returnReason } = booking;
-    const sameEndToEndId = endToEndId ? byEndToEndId.get(getReferenceKey(endToEndId)) : undefined;
-    const sameMandate =
-      mandateId && returnReason ? byMandate.get(getReferenceKey(mandateId)) : undefined;
-    const collection = (sameEndToEndId ?? sameMandate)?.find(
+    const collection = listCandidates(booking)?.find(
       candidate => !returns.has(candidate) && isPlausibleReturn(booking, candidate),
     );
     if (collection) {

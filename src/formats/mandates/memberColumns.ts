@@ -87,7 +87,9 @@ const REQUIRED_COLUMNS = ['iban', 'name', 'reference', 'signedOn'] as const;
 export function findMemberHeader(rows: TableRow[]): TableHeader<MemberColumn> {
   const header = findHeader(rows, HEADINGS) ?? { rowIndex: 0, columns: {}, repeatedFields: [] };
   const columns: TableHeader<MemberColumn>['columns'] = { ...header.columns };
-  columns.name ??= columns.holderName;
+  if (columns.firstName === undefined) {
+    columns.name ??= columns.holderName;
+  }
   const missingColumn = REQUIRED_COLUMNS.find(column => columns[column] === undefined);
   if (missingColumn) {
     throw new KontorError('debits.columnMissing', `column ${missingColumn} is missing`, {

@@ -28,6 +28,7 @@ export type DebitFormOutput = Omit<CollectionRequest, 'accountId'>;
 
 export interface DebitForm {
   form: UseFormReturn<DebitFormValues, unknown, DebitFormOutput>;
+  /** Leaves out the members without a fee while the fees are collected. */
   selectedMandates: MandateRecord[];
   /** `undefined` while the bank's lead time loads. */
   dateRange: DateRange | undefined;
@@ -94,8 +95,11 @@ export function useDebitForm(
       .transform(({ amount, ...values }): DebitFormOutput => ({ ...values, amountMinor: amount })),
   );
 
+  const hasFixedAmount = form.watch('amountSource') === 'fixed';
   const selectedIds = new Set(form.watch('mandateIds'));
-  const selectedMandates = mandates.filter(({ id }) => selectedIds.has(id));
+  const selectedMandates = mandates.filter(
+    ({ id, feeMinor }) => selectedIds.has(id) && (hasFixedAmount || feeMinor !== null),
+  );
   const terms = {
     scheme: (selectedMandates[0] ?? mandates[0]).scheme,
     sequenceType: getSequenceType(selectedMandates, form.watch('isFinal')),

@@ -50,6 +50,7 @@ function CollectionForm({
     draftIdsRef.current = await draftCollection({
       ...output,
       accountId,
+      mandateIds: selectedMandates.map(({ id }) => id),
       date,
       replacedDraftIds: draftIdsRef.current,
     }).unwrap();

@@ -5,11 +5,11 @@ import { ListCard } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryView';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { bindField } from '../../components/forms/bindField';
-import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormAmountField, FormTextField } from '../../components/forms/FormTextField';
 import { CODE_INPUT_PROPS } from '../../components/payments/forms/TransferFields';
 import { parseMandateReference } from '../../domain/debits/mandates';
+import { formatTypedDate, groupDateDigits, parsePastDate } from '../../domain/debits/typedDates';
 import { formatIban } from '../../domain/iban';
 import { parsePositiveAmountInput } from '../../domain/money';
 import { parseBic, parsePayeeName, parseSepaIban } from '../../domain/payments/fields';
@@ -33,20 +33,20 @@ function MandateForm({
   const today = useToday();
   const language = useLanguage();
   const { formatAmountInput } = useFormatters();
-  const { buildParsed, buildOptional, requiredText } = useFieldSchemas();
+  const { buildParsed, buildOptional } = useFieldSchemas();
   const [saveMandate] = useSaveMandateMutation();
   const form = useSchemaForm(
     {
       name: mandate?.name ?? '',
       iban: formatIban(mandate?.iban ?? ''),
       reference: mandate?.reference ?? '',
-      signedOn: mandate?.signedOn ?? '',
+      signedOn: formatTypedDate(mandate?.signedOn),
       fee: mandate?.feeMinor
         ? formatAmountInput({ amountMinor: mandate.feeMinor, currency: 'EUR' })
         : '',
       holderName: mandate?.holderName ?? '',
       bic: mandate?.bic ?? '',
-      lastCollectedOn: mandate?.lastCollectedOn ?? '',
+      lastCollectedOn: formatTypedDate(mandate?.lastCollectedOn),
       isBusiness: mandate?.scheme === 'B2B',
       isOneOff: mandate?.isOneOff ?? false,
     },
@@ -56,11 +56,11 @@ function MandateForm({
           name: buildParsed(parsePayeeName),
           iban: buildParsed(parseSepaIban),
           reference: buildParsed(parseMandateReference),
-          signedOn: requiredText,
+          signedOn: buildParsed(text => parsePastDate(text, today)),
           fee: buildOptional(text => parsePositiveAmountInput(text, 'EUR', language)),
           holderName: buildOptional(parsePayeeName),
           bic: buildOptional(parseBic),
-          lastCollectedOn: buildOptional(String),
+          lastCollectedOn: buildOptional(text => parsePastDate(text, today)),
           isBusiness: z.boolean(),
           isOneOff: z.boolean(),
         })
@@ -74,6 +74,12 @@ function MandateForm({
   const isOneOff = bindField(form, 'isOneOff');
   const isUsed = mandate !== undefined && mandate.collections.length > 0;
   const optional = t('common:optional');
+  // These dates can be years back, so they are typed instead of picked in a calendar.
+  const dateInputProps = {
+    keyboardType: 'number-pad',
+    placeholder: t('editor.dateFormat'),
+    formatText: groupDateDigits,
+  } as const;
 
   return (
     <FormScreen
@@ -102,11 +108,17 @@ function MandateForm({
         {...CODE_INPUT_PROPS}
         form={form}
         name="reference"
+        nextName="signedOn"
         label={t('columns.reference')}
         hint={t(isUsed ? 'editor.referenceFixed' : 'editor.referenceHint')}
         readOnly={isUsed}
       />
-      <DateField {...bindField(form, 'signedOn')} label={t('columns.signedOn')} maxDate={today} />
+      <FormTextField
+        {...dateInputProps}
+        form={form}
+        name="signedOn"
+        label={t('columns.signedOn')}
+      />
       <FormAmountField
         form={form}
         name="fee"
@@ -131,11 +143,12 @@ function MandateForm({
         label={t('columns.bic')}
         labelDetail={optional}
       />
-      <DateField
-        {...bindField(form, 'lastCollectedOn')}
+      <FormTextField
+        {...dateInputProps}
+        form={form}
+        name="lastCollectedOn"
         label={t('editor.lastCollectedOn')}
         labelDetail={optional}
-        maxDate={today}
       />
       <ListCard>
         <SwitchRow

@@ -1,49 +1,40 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
-import { Screen } from '../../components/common/Screen';
 import { MemberImportReview } from '../../components/debits/MemberImportReview';
+import { FileStartScreen } from '../../components/files/FileStartScreen';
 import { PALETTE } from '../../constants/colours';
-import { hasErrorCode } from '../../domain/errors';
-import { useAction } from '../../hooks/useAction';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { usePreviewMemberImportMutation } from '../../store/api/debitsApi';
+import { useFileReader } from '../../hooks/files/useFileReader';
+import { useAppDispatch } from '../../hooks/useStore';
+import { previewMemberImport, type MemberImportPreview } from '../../services/debits/importMembers';
+import { runFileTask } from '../../store/thunks/fileThunks';
 import type { ScreenProps } from '../../types/navigation';
 
 export function MemberImportScreen({ route }: ScreenProps<'MemberImport'>): ReactElement {
   const { accountId } = route.params;
   const { t } = useTranslation('debits');
-  const getErrorMessage = useErrorMessage();
-  const [previewImport, { data: preview, error, reset }] = usePreviewMemberImportMutation();
-  const fileChoice = useAction(() => previewImport(accountId));
+  const dispatch = useAppDispatch();
+  const [preview, setPreview] = useState<MemberImportPreview | null>(null);
+  const reader = useFileReader(async file =>
+    setPreview(
+      await dispatch(runFileTask(context => previewMemberImport(context, accountId, file))),
+    ),
+  );
 
   if (preview) {
-    return <MemberImportReview accountId={accountId} preview={preview} onBack={reset} />;
+    return (
+      <MemberImportReview accountId={accountId} preview={preview} onBack={() => setPreview(null)} />
+    );
   }
   return (
-    <Screen
+    <FileStartScreen
       title={t('import.title')}
-      footer={
-        <Button
-          label={t('import.choose')}
-          isLoading={fileChoice.isRunning}
-          onPress={fileChoice.run}
-        />
-      }
+      icon="file-up"
+      heading={t('import.introTitle')}
+      message={t('import.introMessage')}
+      reader={reader}
     >
-      {error && !hasErrorCode(error, 'common.cancelled') ? (
-        <Banner tone="error" title={t('import.failed')} message={getErrorMessage(error)} />
-      ) : (
-        <EmptyState
-          picture="file-up"
-          title={t('import.introTitle')}
-          message={t('import.introMessage')}
-        />
-      )}
       <ListCard>
         <ListRow
           icon="check"
@@ -57,6 +48,6 @@ export function MemberImportScreen({ route }: ScreenProps<'MemberImport'>): Reac
           subtitle={t('import.optionalColumns')}
         />
       </ListCard>
-    </Screen>
+    </FileStartScreen>
   );
 }

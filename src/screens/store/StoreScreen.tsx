@@ -4,9 +4,8 @@ import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
-import { AddOnCard } from '../../components/store/AddOnCard';
-import { DebitRequirements } from '../../components/store/DebitRequirements';
-import { OnlineServiceActions } from '../../components/store/OnlineServiceActions';
+import { DirectDebitCard } from '../../components/store/DirectDebitCard';
+import { OnlineServiceCard } from '../../components/store/OnlineServiceCard';
 import { showErrorToast, showSuccessToast, useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useStore';
 import {
@@ -16,7 +15,7 @@ import {
   useRestorePurchasesMutation,
 } from '../../store/api/purchasesApi';
 import type { ScreenProps } from '../../types/navigation';
-import { PRODUCT_IDS } from '../../types/purchase';
+import type { ProductId, StoreProduct } from '../../types/purchase';
 import { combineQueries } from '../../utils/combineQueries';
 
 export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactElement {
@@ -38,10 +37,9 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactE
       showErrorToast(t('nothingToRestore'));
     }
   });
-  const productIds = requiredProductId
-    ? [requiredProductId, ...PRODUCT_IDS.filter(id => id !== requiredProductId)]
-    : PRODUCT_IDS;
 
+  const findProduct = (productId: ProductId): StoreProduct | undefined =>
+    productsQuery.data?.find(product => product.productId === productId);
   const continueDebit = (): void =>
     debitForm ? navigation.replace('DebitForm', debitForm) : navigation.goBack();
 
@@ -52,25 +50,23 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactE
         <Banner tone="warning" title={t('pricesUnavailable')} onPress={productsQuery.refetch} />
       )}
       <QueryView query={query}>
-        {({ debitAccess, ...addOns }) =>
-          productIds.map(productId => (
-            <AddOnCard
-              key={productId}
-              addOn={addOns[productId]}
-              product={productsQuery.data?.find(product => product.productId === productId)}
-            >
-              {productId === 'directDebit' ? (
-                <DebitRequirements
-                  access={debitAccess}
-                  accountId={accountId}
-                  onContinue={requiredProductId === productId ? continueDebit : undefined}
-                />
-              ) : (
-                <OnlineServiceActions addOn={addOns[productId]} />
-              )}
-            </AddOnCard>
-          ))
-        }
+        {({ directDebit, onlineService, debitAccess }) => {
+          const cards = [
+            <DirectDebitCard
+              key="directDebit"
+              addOn={directDebit}
+              product={findProduct('directDebit')}
+              accounts={debitAccess.accounts.filter(({ id }) => !accountId || id === accountId)}
+              onContinue={requiredProductId === 'directDebit' ? continueDebit : undefined}
+            />,
+            <OnlineServiceCard
+              key="onlineService"
+              addOn={onlineService}
+              product={findProduct('onlineService')}
+            />,
+          ];
+          return requiredProductId === 'onlineService' ? cards.reverse() : cards;
+        }}
       </QueryView>
       <Button
         variant="text"

@@ -1,14 +1,13 @@
-import { MAX_FILE_BYTES } from '../../constants/limits';
 import type { Database } from '../../database/database';
 import { insertMandates, updateMandate } from '../../database/mandateRepository';
 import { getLocalDate } from '../../domain/dates';
 import { buildMandateRecord, getReferenceKey } from '../../domain/debits/mandates';
 import { KontorError } from '../../domain/errors';
 import { readMemberList, type MemberList } from '../../formats/mandates/readMemberList';
+import type { PickedFile } from '../../platform/documentPicker';
 import type { ListedMember, Mandate, MandateRecord } from '../../types/mandate';
 import type { IsoDate } from '../../types/primitives';
 import { generateId } from '../../utils/ids';
-import type { UnlockedContext } from '../context';
 import type { OrderContext } from '../payments/drafts';
 import { listMandateRecords } from './mandateRegister';
 
@@ -88,20 +87,12 @@ export function needsLastCollection({
   return status === 'expired' && lastCollectedOn === null && collections.length === 0;
 }
 
-/** Lets the user pick a member list, and returns what importing it would change. */
+/** Returns what importing the member list `file` would change. */
 export async function previewMemberImport(
-  {
-    clock,
-    database,
-    documentPicker,
-    session,
-  }: OrderContext & Pick<UnlockedContext, 'documentPicker' | 'session'>,
+  { clock, database }: OrderContext,
   accountId: string,
+  file: PickedFile,
 ): Promise<MemberImportPreview> {
-  const file = await session.suspendAutoLock(() => documentPicker.pickFile(MAX_FILE_BYTES));
-  if (!file) {
-    throw new KontorError('common.cancelled', 'no file was picked');
-  }
   const list = await readMemberList(file.content);
   const plan = await planImport(
     database,

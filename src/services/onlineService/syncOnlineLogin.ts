@@ -45,7 +45,10 @@ async function syncAccount(
       { database: scope, clock },
       { accountId: account.id, entries, source: 'onlineService', origin: 'refresh' },
     );
-    await updateAccount(scope, account.id, { fetchedThroughDate: date });
+    await updateAccount(scope, account.id, {
+      currency: balance.currency,
+      fetchedThroughDate: date,
+    });
     await saveBankBalance(scope, account.id, {
       balanceMinor: balance.amountMinor,
       date,

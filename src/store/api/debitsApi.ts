@@ -2,12 +2,7 @@ import { deleteMandate, updateMandate } from '../../database/mandateRepository';
 import { getLocalDate } from '../../domain/dates';
 import { listDebitLimits, type AccountDebitLimits } from '../../services/debits/debitLimits';
 import { draftCollection, type CollectionRequest } from '../../services/debits/draftCollection';
-import {
-  importMembers,
-  previewMemberImport,
-  type MemberImport,
-  type MemberImportPreview,
-} from '../../services/debits/importMembers';
+import { importMembers, type MemberImport } from '../../services/debits/importMembers';
 import {
   listMandateRecords,
   saveMandate,
@@ -22,7 +17,6 @@ export const {
   useSaveMandateMutation,
   useSetMandateRevokedMutation,
   useDeleteMandateMutation,
-  usePreviewMemberImportMutation,
   useImportMembersMutation,
   useDraftCollectionMutation,
 } = baseApi.enhanceEndpoints({ addTagTypes: ['Mandate', 'Order'] }).injectEndpoints({
@@ -52,9 +46,6 @@ export const {
     deleteMandate: builder.mutation<void, string>({
       queryFn: createQueryFn(({ database }, mandateId) => deleteMandate(database, mandateId)),
       invalidatesTags: ['Mandate'],
-    }),
-    previewMemberImport: builder.mutation<MemberImportPreview, string>({
-      queryFn: createQueryFn(previewMemberImport),
     }),
     importMembers: builder.mutation<void, MemberImport>({
       queryFn: createQueryFn(importMembers),
