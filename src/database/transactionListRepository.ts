@@ -19,6 +19,7 @@ const ITEM_COLUMNS: ColumnKinds<TransactionListItem> = {
   currency: 'value',
   status: 'value',
   counterpartyName: 'value',
+  counterpartyIban: 'value',
   purpose: 'value',
   bookingText: 'value',
   categoryId: 'value',

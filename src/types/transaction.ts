@@ -74,6 +74,7 @@ export interface TransactionListItem extends Pick<
   | 'currency'
   | 'status'
   | 'counterpartyName'
+  | 'counterpartyIban'
   | 'purpose'
   | 'bookingText'
   | 'categoryId'

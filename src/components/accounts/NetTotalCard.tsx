@@ -24,8 +24,8 @@ import { AreaCurve } from '../insights/AreaCurve';
 import { createCurveScale, samplePoints } from '../insights/balanceCurve';
 import { OutlookFooter } from '../insights/OutlookFooter';
 
-const CURVE_DAY_COUNT = 90;
-const CURVE_POINT_COUNT = 19;
+const CURVE_DAY_COUNT = 180;
+const CURVE_POINT_COUNT = 13;
 const CURVE_HEIGHT = 40;
 
 function HeroCurve({ history }: { history: BalancePoint[] }): ReactElement {

@@ -8,13 +8,15 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 
 const CLOCK_INTERVAL_MS = 30_000;
+const JUST_NOW_MS = 60_000;
 
 export function UpdatedCaption({ updatedAt }: { updatedAt: Timestamp }): ReactElement {
   const { t } = useTranslation('accounts');
-  const elapsedTime = formatElapsedTime(updatedAt, useTimestamp(CLOCK_INTERVAL_MS), useLanguage());
+  const now = useTimestamp(CLOCK_INTERVAL_MS);
+  const elapsedTime = formatElapsedTime(updatedAt, now, useLanguage());
   return (
     <AppText variant="caption" colour="textSecondary">
-      {t('updated', { elapsedTime })}
+      {now - updatedAt < JUST_NOW_MS ? t('updatedJustNow') : t('updated', { elapsedTime })}
     </AppText>
   );
 }

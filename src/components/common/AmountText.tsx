@@ -12,9 +12,12 @@ const CHARACTER_WIDTH_RATIO = 0.57;
 /** The screen margins and the padding of a card. */
 const HORIZONTAL_INSET = 72;
 
+/** The share of the screen that an amount may take beside a row's title. */
+const ROW_WIDTH_SHARE = 0.38;
+
 interface Props extends AppTextProps, MoneyFormat {
   money: Money;
-  /** The type shrinks to fit this width. By default it is that of a card's content. */
+  /** The type shrinks to fit this width. */
   maxWidth?: number;
 }
 
@@ -33,7 +36,9 @@ export function AmountText({
   const { width, fontScale } = useWindowDimensions();
   const text = formatMoney(money, { isSigned, isRounded, isHidden });
   const widthPerPoint = text.length * CHARACTER_WIDTH_RATIO * Math.min(fontScale, MAX_FONT_SCALE);
-  const fittingSize = (maxWidth ?? width - HORIZONTAL_INSET) / widthPerPoint;
+  const defaultWidth =
+    variant === 'amountLarge' ? width - HORIZONTAL_INSET : width * ROW_WIDTH_SHARE;
+  const fittingSize = (maxWidth ?? defaultWidth) / widthPerPoint;
   return (
     <AppText
       variant={variant}

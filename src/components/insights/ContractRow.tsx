@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getPriceRise, isOverdue } from '../../domain/insights/contracts';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useOwnAccountTitle } from '../../hooks/useOwnAccountTitle';
 import type { Contract } from '../../types/contract';
 import { AmountText } from '../common/AmountText';
 import { Badge } from '../common/Badge';
@@ -35,11 +36,16 @@ export function ContractRow({ contract }: { contract: Contract }): ReactElement 
   const { t } = useTranslation('insights');
   const { navigate } = useNavigation();
   const { formatDate } = useFormatters();
+  const ownAccountTitle = useOwnAccountTitle(
+    contract,
+    contract.payments.at(0)?.counterpartyIban ?? null,
+  );
+  const isRenamed = contract.name !== contract.payments.at(0)?.counterpartyName;
   return (
     <ListRow
       {...useTransactionTile(contract)}
       isSingleLine
-      title={contract.name}
+      title={isRenamed ? contract.name : (ownAccountTitle ?? contract.name)}
       subtitle={`${t(`intervals.${contract.intervalMonths}`)} · ${formatDate(contract.nextDate, 'dayMonth')}`}
       onPress={() => navigate('ContractDetail', { contractId: contract.id })}
       trailing={

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getBookingTitle } from '../../domain/transactions/booking';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useOwnAccountTitle } from '../../hooks/useOwnAccountTitle';
 import type { TransactionListItem } from '../../types/transaction';
 import { AmountText } from '../common/AmountText';
 import { AppText } from '../common/AppText';
@@ -17,7 +18,7 @@ export function TransactionRow({ item, ...rowProps }: Props): ReactElement {
   const { t } = useTranslation('transactions');
   const { formatMoney } = useFormatters();
   const tile = useTransactionTile(item);
-  const title = getBookingTitle(item);
+  const title = useOwnAccountTitle(item, item.counterpartyIban) ?? getBookingTitle(item);
   const description = [item.purpose, item.bookingText].find(text => text && text !== title);
   return (
     <ListRow

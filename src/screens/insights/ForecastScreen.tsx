@@ -14,6 +14,7 @@ import { OutlookCard } from '../../components/insights/OutlookCard';
 import { useTransactionTile } from '../../components/transactions/useTransactionTile';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInsights } from '../../hooks/useInsights';
+import { useOwnAccountTitle } from '../../hooks/useOwnAccountTitle';
 import type { ExpectedItem, PaydayOutlook } from '../../types/forecast';
 
 function ExpectedItemRow({ item }: { item: ExpectedItem }): ReactElement {
@@ -25,7 +26,7 @@ function ExpectedItemRow({ item }: { item: ExpectedItem }): ReactElement {
     <ListRow
       {...useTransactionTile(item)}
       isSingleLine
-      title={item.name}
+      title={useOwnAccountTitle(item, item.iban) ?? item.name}
       subtitle={`${t(`origins.${item.origin}`)} · ${formatDate(item.date, 'dayMonth')}`}
       trailing={<AmountText isSigned money={item} />}
       onPress={contractId ? () => navigate('ContractDetail', { contractId }) : undefined}
