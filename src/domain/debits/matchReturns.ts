@@ -54,7 +54,7 @@ export function matchReturns(
       returns.set(collection, {
         transactionId: booking.id,
         date: booking.bookingDate,
-        reason: returnReason,
+        reason: booking.returnReason,
       });
     }
   }
