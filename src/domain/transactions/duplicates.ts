@@ -1,5 +1,6 @@
 import type { Booking } from '../../types/transaction';
 import { groupBy } from '../../utils/collections';
+import { transliterateName } from '../sepaText';
 import { normaliseText } from '../text';
 
 export type ComparableBooking = Pick<
@@ -26,11 +27,13 @@ function getOccurrenceKey(booking: ComparableBooking): string {
   return `${booking.bookingDate} ${booking.amountMinor} ${booking.currency}`;
 }
 
+function reduceText(text: string): string {
+  // An MT940 export spells `ł` as `l` and `€` as `EUR`. ASCII text skips this slow step.
+  const latinText = /[^ -~]/.test(text) ? transliterateName(text).replace(/€/g, 'EUR') : text;
+  return normaliseText(latinText).replace(/[^a-z0-9]/g, '');
+}
+
 function buildCandidate(booking: ComparableBooking): Candidate {
-  const reduceText = (text: string): string =>
-    normaliseText(text)
-      .replace(/€/g, 'eur')
-      .replace(/[^a-z0-9]/g, '');
   return {
     booking,
     name: reduceText(booking.counterpartyName),
