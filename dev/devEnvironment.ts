@@ -6,6 +6,7 @@ export const APPROVAL_PATH = '/backend/approval';
 export const CHECKOUT_PATH = '/backend/checkout';
 export const ENVIRONMENT_PATH = '/backend/environment';
 export const FUNCTIONS_PATH = '/backend/functions';
+export const KEY_FILE_PATH = '/backend/sample.rdh';
 export const MEMBER_LIST_PATH = '/backend/members.csv';
 
 /** With this query parameter, a preview without data fills itself from the fake bank. */

@@ -7,6 +7,7 @@ import type { AppServices } from '../src/platform/appServices';
 import { deviceComponents } from '../src/platform/device/deviceComponents';
 import { createDeviceServices } from '../src/platform/device/deviceServices';
 import { loadBackendServices } from './backendServices';
+import { createFakeCardReader } from './fakes/card/fakeCardReader';
 
 function showAlert(title: string, labels: string[]): Promise<string | null> {
   return new Promise(resolve => {
@@ -23,7 +24,10 @@ function showAlert(title: string, labels: string[]): Promise<string | null> {
 async function loadDebugServices(): Promise<AppServices> {
   const metroOrigin = new URL(NativeModules.SourceCode.getConstants().scriptURL).origin;
   const backendServices = await loadBackendServices(metroOrigin, showAlert);
-  return { ...createDeviceServices(backendServices.config), ...backendServices };
+  const services = { ...createDeviceServices(backendServices.config), ...backendServices };
+  // The fake bank knows the keys of the fake card only.
+  const cardReader = createFakeCardReader(services.keyCryptography, services.keyValueStore);
+  return { ...services, cardReader };
 }
 
 const servicesPromise = loadDebugServices();

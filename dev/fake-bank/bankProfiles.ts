@@ -17,6 +17,8 @@ export interface BankProfile {
   tanMediumNames: string[];
   /** Whether the first login of each system ID needs a TAN. */
   requiresLoginTan: boolean;
+  /** The method for key files (profile 10) and chip cards (profile 9), if the bank has one. */
+  keyMethod?: 'RAH' | 'RDH';
   entriesPerPage: number;
   /** `immediate` and `polled` results always need HKVPA. */
   payeeVerification: 'immediate' | 'polled' | 'waivedOnMatch';
@@ -36,6 +38,7 @@ export const BANK_PROFILES: Record<BankId, BankProfile> = {
     ],
     tanMediumNames: [],
     requiresLoginTan: true,
+    keyMethod: 'RAH',
     entriesPerPage: 250,
     payeeVerification: 'immediate',
   },
@@ -64,6 +67,7 @@ export const BANK_PROFILES: Record<BankId, BankProfile> = {
     ],
     tanMediumNames: ['Karte Kassenwart', 'Karte Vorsitz'],
     requiresLoginTan: true,
+    keyMethod: 'RDH',
     entriesPerPage: 100,
     payeeVerification: 'polled',
   },

@@ -5,6 +5,7 @@ import type { FintsTransport } from '../../src/platform/fintsTransport';
 import { BANK_PROFILES, type BankProfile } from './bankProfiles';
 import { createSampleOrders } from './data/heldOrders';
 import { createLedger, RETENTION_DAY_COUNT, type Ledger } from './data/ledger';
+import { createKeyUsers } from './protocol/keyUsers';
 import { processMessage } from './protocol/processMessage';
 import type { BankState, Challenge, ExecutedOrder } from './protocol/state';
 
@@ -59,7 +60,7 @@ function decideChallenges(state: BankState, decision: Challenge['decision']): vo
   }
 }
 
-/** Creates the three fictional banks with one shared ledger. It needs no Node module. */
+/** Creates the three fictional banks with one shared ledger. */
 export function createFakeBank({
   clock = systemClock,
   seed = 1,
@@ -73,6 +74,7 @@ export function createFakeBank({
     autoApprovalPollCount,
     dialogs: new Map(),
     wrongPinCounts: new Map(),
+    keyUsers: createKeyUsers(),
     authenticatedSystemIds: new Set(),
     executedOrders: [],
     heldOrders: historyDayCount > 0 ? createSampleOrders() : [],

@@ -11,6 +11,7 @@ export function listFakeBanks(origin: string = IN_PROCESS_ORIGIN): Bank[] {
     bic,
     name,
     fintsUrl: `${origin}/${code}`,
+    keyAddress: `${origin}/${code}`,
     hbciVersion: '300',
     viaOnlineService: false,
   }));

@@ -1,18 +1,22 @@
+import crypto from 'node:crypto';
 import express, { type Express } from 'express';
 import getPort from 'get-port';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 import { version as appVersion } from '../../package.json';
+import { createNodeKeyCryptography } from '../../src/platform/nodeKeyCryptography';
 import {
   APPROVAL_PATH,
   CHECKOUT_PATH,
   ENVIRONMENT_PATH,
   FUNCTIONS_PATH,
+  KEY_FILE_PATH,
   MEMBER_LIST_PATH,
   type DevEnvironment,
 } from '../devEnvironment';
 import { formatMemberList } from '../fake-bank/data/members';
 import { listFakeBanks } from '../fake-bank/directory';
 import { startFakeBankServer } from '../fake-bank/startFakeBankServer';
+import { writeSampleKeyFile } from '../fake-bank/testKeys';
 import { startFunctionsWithFakes } from './functionsWithFakes';
 import { LOOPBACK_HOST } from './loopbackServer';
 
@@ -45,6 +49,9 @@ export async function startBackend(): Promise<Backend> {
   gateway.get(ENVIRONMENT_PATH, (_request, response) => response.json(environment));
   gateway.get(MEMBER_LIST_PATH, (_request, response) =>
     response.type('csv').send(formatMemberList(new Date().getFullYear() - 1)),
+  );
+  gateway.get(KEY_FILE_PATH, async (_request, response) =>
+    response.send(Buffer.from(await writeSampleKeyFile(createNodeKeyCryptography(crypto)))),
   );
   gateway.use(APPROVAL_PATH, emulator.onlineBank.approvalPages);
   gateway.use(CHECKOUT_PATH, emulator.store.checkout);

@@ -1,4 +1,10 @@
-import { FILLED_PARAMETER, MEMBER_LIST_PATH, SAMPLE_PASSWORD } from '../devEnvironment';
+import {
+  FILLED_PARAMETER,
+  KEY_FILE_PATH,
+  MEMBER_LIST_PATH,
+  SAMPLE_PASSWORD,
+} from '../devEnvironment';
+import { CARD_PIN, KEY_FILE_PASSWORD } from '../fake-bank/testKeys';
 import { TEST_CREDITOR_ID } from '../fake-bank/data/members';
 import { startBackend } from './backend';
 import { buildPreviewBundle, startPreviewServer } from './previewServer';
@@ -19,6 +25,7 @@ With sample data:    ${preview.filledOrigin}/?${FILLED_PARAMETER} (password ${SA
 
 ${formatTestLogins()}
 
+Keys: chip card PIN ${CARD_PIN}, key file with password ${KEY_FILE_PASSWORD} at ${preview.origin}${KEY_FILE_PATH}
 Direct debits: creditor ID ${TEST_CREDITOR_ID}, member list at ${preview.origin}${MEMBER_LIST_PATH}
 
 Press Ctrl-C to stop.`);

@@ -1,12 +1,17 @@
 import { KontorError, type ErrorDescriptor } from '../domain/errors';
+import type { KeyAccess } from '../types/keys';
 import type { LoginDetails } from '../types/login';
 import type { Database } from './database';
 import { defineTable } from './table';
 
 /** Contains the PIN, so it never leaves the services. */
 export interface Login extends LoginDetails {
+  /** The saved PIN, or the saved password of the key file. */
   pin: string | null;
   keyFileRef: string | null;
+  keyAccess: KeyAccess | null;
+  /** The last value that was used with the key file. */
+  signatureCounter: number;
   /** The protocol client's own data, including the selected TAN method. */
   clientState: object;
   lastError: ErrorDescriptor | null;
@@ -24,6 +29,8 @@ const loginTable = defineTable<Login>('logins', {
   securityMethod: 'value',
   pin: 'value',
   keyFileRef: 'value',
+  keyAccess: 'json',
+  signatureCounter: 'value',
   clientState: 'json',
   status: 'value',
   lastError: 'json',

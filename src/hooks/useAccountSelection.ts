@@ -13,9 +13,9 @@ interface AccountSelection {
   /** Set while a bank dialog waits for the user's choice. */
   request: AccountSelectionRequest | null;
   /** Runs `connect` with a callback that publishes its accounts as `request`. */
-  runWithSelection(
-    connect: (selectAccounts: ConnectOptions['selectAccounts']) => Promise<void>,
-  ): Promise<void>;
+  runWithSelection<Result>(
+    connect: (selectAccounts: ConnectOptions['selectAccounts']) => Promise<Result>,
+  ): Promise<Result>;
 }
 
 /** Lets a screen answer a bank dialog's account selection. Leaving the screen cancels it. */

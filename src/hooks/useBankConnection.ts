@@ -1,62 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
-import type { LoginRequest } from '../services/logins/connectLogin';
-import { parseLoginId, parsePin } from '../services/logins/credentials';
-import { connectBank } from '../store/thunks/bankThunks';
+import type { AppThunk } from '../store';
+import type { SelectAccounts } from '../store/thunks/bankThunks';
 import { useAccountSelection, type AccountSelectionRequest } from './useAccountSelection';
 import type { Action } from './useAction';
 import { useBankAction } from './useBankRefresh';
 import { useDiscardGuard } from './useDiscardGuard';
-import { useFieldSchemas } from './useFieldSchemas';
-import { useSchemaForm } from './useSchemaForm';
 import { useAppDispatch } from './useStore';
 
-const EMPTY_VALUES = { userId: '', customerId: '', pin: '', shouldSavePin: false };
-
-type BankTarget = Pick<LoginRequest, 'bankCode' | 'bankName' | 'address'>;
-
-export type CredentialForm = UseFormReturn<
-  typeof EMPTY_VALUES,
-  unknown,
-  Omit<LoginRequest, keyof BankTarget>
->;
-
-interface BankConnection {
-  form: CredentialForm;
-  connection: Action;
+export interface BankConnection extends Action {
   errorMessage: string | null;
   selectionRequest: AccountSelectionRequest | null;
 }
 
-/** The steps of adding a bank: credentials, the bank dialog, and the choice of accounts. */
-export function useBankConnection(target: BankTarget): BankConnection {
+/**
+ * The steps of adding a bank: `form`, the bank dialog, and the choice of accounts. If `connect`
+ * resolves with a login ID, that login needs further steps, and its screen opens.
+ */
+export function useBankConnection<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  connect: (values: Output, selectAccounts: SelectAccounts) => AppThunk<string | void>,
+): BankConnection {
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
-  const { buildParsed, buildOptional } = useFieldSchemas();
-  const form = useSchemaForm(EMPTY_VALUES, () =>
-    z.object({
-      userId: buildParsed(parseLoginId),
-      customerId: buildOptional(parseLoginId),
-      pin: buildParsed(parsePin),
-      shouldSavePin: z.boolean(),
-    }),
-  );
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const { request, runWithSelection } = useAccountSelection();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const submitForm = form.handleSubmit(async credentials => {
+  const submitForm = form.handleSubmit(async values => {
     Keyboard.dismiss();
     setErrorMessage(null);
-    await runWithSelection(selectAccounts =>
-      dispatch(connectBank({ ...target, ...credentials }, selectAccounts)),
+    const loginId = await runWithSelection(selectAccounts =>
+      dispatch(connect(values, selectAccounts)),
     );
-    leaveScreen(() => navigate('Tabs', { screen: 'Accounts' }, { pop: true }));
+    leaveScreen(() => {
+      navigate('Tabs', { screen: 'Accounts' }, { pop: true });
+      if (loginId) {
+        navigate('LoginDetail', { loginId });
+      }
+    });
   });
-  const connection = useBankAction(submitForm, setErrorMessage);
 
-  return { form, connection, errorMessage, selectionRequest: request };
+  return { ...useBankAction(submitForm, setErrorMessage), errorMessage, selectionRequest: request };
 }

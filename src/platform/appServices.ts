@@ -4,6 +4,7 @@ import type { BankDirectory } from './bankDirectory';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Browser } from './browser';
+import type { CardReader } from './cardReader';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { CryptoProvider } from './cryptoProvider';
@@ -12,6 +13,7 @@ import type { DeviceLocale } from './deviceLocale';
 import type { DocumentPicker } from './documentPicker';
 import type { FileStore } from './fileStore';
 import type { FintsTransport } from './fintsTransport';
+import type { KeyCryptography } from './keyCryptography';
 import type { Keystore } from './keystore';
 import type { KeyValueStore } from './keyValueStore';
 import type { NetworkStatus } from './networkStatus';
@@ -25,6 +27,7 @@ export interface AppServices {
   billing: Billing;
   biometrics: Biometrics;
   browser: Browser;
+  cardReader: CardReader;
   clipboard: Clipboard;
   clock: Clock;
   config: AppConfig;
@@ -34,9 +37,12 @@ export interface AppServices {
   documentPicker: DocumentPicker;
   fileStore: FileStore;
   fintsTransport: FintsTransport;
+  keyCryptography: KeyCryptography;
   keystore: Keystore;
   keyValueStore: KeyValueStore;
   networkStatus: NetworkStatus;
   purchaseVerifier: PurchaseVerifier;
   sharing: Sharing;
+  /** For key files and chip cards only. It bypasses the relay. */
+  tcpTransport: FintsTransport;
 }

@@ -30,6 +30,14 @@ const NAME_ALIASES: [pattern: RegExp, alias: string][] = [
   [/hypovereinsbank/, 'hvb'],
 ];
 
+/** The data centres that are known to accept keys, by the start of their PIN/TAN address. */
+const KEY_ADDRESSES: [urlPrefix: string, keyAddress: string][] = [
+  ['https://fints1.atruvia.de/', 'fints1.atruvia.de'],
+  ['https://fints2.atruvia.de/', 'fints2.atruvia.de'],
+  ['https://fints.commerzbank.de/', 'hbci.commerzbank.de'],
+  ['https://hbci-01.hypovereinsbank.de/', 'hbci.hypovereinsbank.de'],
+];
+
 function splitWords(text: string): string[] {
   return normaliseText(text)
     .split(/[^a-z0-9]+/)
@@ -39,11 +47,15 @@ function splitWords(text: string): string[] {
 function loadBundledBanks(): Bank[] {
   // Required on first use, so that the table is not evaluated at start-up.
   const { urls, banks }: BankTable = require('../data/banks.generated.json');
+  const keyAddresses = urls.map(
+    url => KEY_ADDRESSES.find(([urlPrefix]) => url.startsWith(urlPrefix))?.[1],
+  );
   return banks.map(([code, name, bic, urlIndex]) => ({
     code,
     name,
     bic,
     fintsUrl: urls[urlIndex] ?? null,
+    keyAddress: keyAddresses[urlIndex],
     hbciVersion: '300',
     viaOnlineService: false,
   }));

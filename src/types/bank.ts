@@ -4,6 +4,8 @@ export interface Bank {
   bic: string;
   name: string;
   fintsUrl: string | null;
+  /** The address for key files and chip cards, where one is known. */
+  keyAddress?: string;
   hbciVersion: string;
   viaOnlineService: boolean;
 }

@@ -2,7 +2,13 @@ import type { Timestamp } from './primitives';
 
 /** `serviceInactive` is never stored: it follows from the purchase of the online service. */
 export type LoginStatus =
-  'ok' | 'needsTan' | 'needsConsent' | 'locked' | 'error' | 'serviceInactive';
+  | 'ok'
+  | 'awaitingActivation'
+  | 'needsTan'
+  | 'needsConsent'
+  | 'locked'
+  | 'error'
+  | 'serviceInactive';
 
 /** `consent` marks a login of the online service; all others use FinTS. */
 export type SecurityMethod = 'pinTan' | 'chipCard' | 'keyFile' | 'consent';

@@ -1,6 +1,7 @@
 import { BANK_PROFILES } from '../../dev/fake-bank/bankProfiles';
 import { createFakeBank } from '../../dev/fake-bank/createFakeBank';
 import { IN_PROCESS_ORIGIN, listFakeBanks } from '../../dev/fake-bank/directory';
+import { CARD_PIN, KEY_FILE_PASSWORD } from '../../dev/fake-bank/testKeys';
 import { TEST_LOGINS, TEST_PIN, TEST_TAN } from '../../dev/fake-bank/testLogins';
 import { listAccounts } from '../../src/database/accountRepository';
 import { createBankDirectory } from '../../src/platform/bundledBankDirectory';
@@ -35,6 +36,11 @@ const DEFAULT_HANDLERS = {
   tanMedium: prompt => prompt.submit(prompt.mediumNames[0]),
   tan: prompt => prompt.submit(TEST_TAN),
   approval: () => {},
+  keyPassword: prompt => prompt.submit({ pin: KEY_FILE_PASSWORD, shouldSavePin: false }),
+  keyUser: prompt => prompt.submit(0),
+  bankKey: prompt => prompt.submit(),
+  card: prompt => prompt.cancel(),
+  cardPin: prompt => prompt.submit(CARD_PIN),
 };
 
 /** Answers every prompt correctly. Returns the mock handler of each kind of prompt. */

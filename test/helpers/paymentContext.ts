@@ -45,6 +45,7 @@ export const createConnectionError = () =>
 export async function createPaymentContext({
   bankId = 'musterbank',
   tanKind = 'typed',
+  connectLogin = connectFakeLogin,
   ...bankOptions
 } = {}) {
   const { context, bank, exchangeMessage } = await createBankContext(bankOptions);
@@ -52,7 +53,7 @@ export async function createPaymentContext({
   prompts.tanMethod.mockImplementation(prompt =>
     prompt.submit(prompt.methods.find(method => method.kind === tanKind).id),
   );
-  const loginId = await connectFakeLogin(context, { bankId });
+  const loginId = await connectLogin(context, { bankId });
   const fakeAccount = PAYING_ACCOUNTS[bankId];
   const account = await findStoredAccount(context, fakeAccount);
   exchangeMessage.mockClear();
@@ -91,6 +92,7 @@ export async function createPaymentContext({
     bank,
     exchangeMessage,
     prompts,
+    loginId,
     account,
     fakeAccount,
     createDraft,

@@ -1,9 +1,11 @@
-import { webcrypto } from 'node:crypto';
+import nodeCrypto, { webcrypto } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { createFakeCardReader } from '../../dev/fakes/card/fakeCardReader';
 import { createNodeDatabaseDriver } from '../../dev/sqlite/nodeDatabaseDriver';
 import { createBankDirectory } from '../../src/platform/bundledBankDirectory';
+import { createNodeKeyCryptography } from '../../src/platform/nodeKeyCryptography';
 import { createWebCryptoProvider } from '../../src/platform/webCryptoProvider';
 import { createAppContext, getUnlockedContext } from '../../src/services/context';
 import { createVault } from '../../src/services/vault/createVault';
@@ -37,19 +39,21 @@ function createTestDriver(databasePath) {
 }
 
 function rejectBankAccess() {
-  return Promise.reject(new Error('this test passed no fintsTransport'));
+  return Promise.reject(new Error('this test passed no such transport'));
 }
 
 /** Returns the `AppServices` of a fresh install: real encryption and SQLite, fakes for the rest. */
 export function createTestServices(overrides = {}) {
   const databasePath = path.join(temporaryDirectory, `${databaseCount++}.db`);
   const clock = overrides.clock ?? createFakeClock();
+  const keyCryptography = createNodeKeyCryptography(nodeCrypto);
   return {
     ...createMemoryStoreAccount(clock),
     databasePath,
     bankDirectory: createBankDirectory(),
     biometrics: { getBiometryType: async () => null },
     browser: { openUrl: jest.fn(async () => {}) },
+    cardReader: createFakeCardReader(keyCryptography, createMemoryKeyValueStore()),
     clipboard: { copyText: jest.fn() },
     clock,
     config: {
@@ -65,10 +69,12 @@ export function createTestServices(overrides = {}) {
     documentPicker: { pickFile: jest.fn(async () => null) },
     fileStore: createMemoryFileStore(),
     fintsTransport: { checkAddress: rejectBankAccess, connect: rejectBankAccess },
+    keyCryptography,
     keystore: createMemoryKeystore(),
     keyValueStore: createMemoryKeyValueStore(),
     networkStatus: createFakeNetworkStatus(),
     sharing: { shareFile: jest.fn(async () => true), openMailDraft: jest.fn(async () => {}) },
+    tcpTransport: { checkAddress: rejectBankAccess, connect: rejectBankAccess },
     ...overrides,
   };
 }

@@ -1,6 +1,8 @@
 import type { Segment } from '../../../src/fints/syntax/segment';
 import { TEST_LOGINS, type TestLogin } from '../testLogins';
 import { findOrder, type BankRequest } from './envelope';
+import { KEY_PROFILE_VERSIONS } from './keyEnvelope';
+import { answerKeyRequests } from './keyUsers';
 import { buildBankParameters, buildUserParameters, getBpdVersion, UPD_VERSION } from './parameters';
 import {
   attachReply,
@@ -15,10 +17,11 @@ import { buildExemption, checkTanRequest, startChallenge } from './tanProcess';
 import { getText } from './values';
 
 const SYSTEM_ID_PREFIX = 'SYS';
+const SIGNATURE_COUNTER_MODE = '2';
 
-function answerPreparation({ bank, login }: Dialog, preparation: Segment): Reply {
+function answerPreparation({ bank, login, keyUser }: Dialog, preparation: Segment): Reply {
   const reply = buildSuccessReply();
-  if (login) {
+  if (login && !keyUser) {
     const securityFunctions = bank.tanMethods.map(method => method.securityFunction);
     reply.push(buildReturnCodes(['3920', 'Zugelassene TAN-Verfahren.', ...securityFunctions]));
   }
@@ -26,6 +29,36 @@ function answerPreparation({ bank, login }: Dialog, preparation: Segment): Reply
     reply.push(buildReturnCodes(['3050', 'BPD nicht mehr aktuell.']), ...buildBankParameters(bank));
   }
   return attachReply(preparation, reply);
+}
+
+/** Any ID of this form is known, so that stored logins survive a restart of the server. */
+function checkSystemId(systemId: string): void {
+  if (!systemId.startsWith(SYSTEM_ID_PREFIX)) {
+    throw new DialogAbort('9391', 'Kundensystem-ID unbekannt. Bitte synchronisieren.');
+  }
+}
+
+/** A chip card has no system ID, and a signature needs no TAN. */
+function answerKeyLogin(dialog: Dialog, login: TestLogin, request: BankRequest): Reply {
+  if (request.keySignature?.envelope.version !== KEY_PROFILE_VERSIONS.card) {
+    checkSystemId(getText(findOrder(request, 'HKIDN'), 3));
+  }
+  dialog.isAuthenticated = true;
+  return buildUserParameters(dialog.bank, login.userId);
+}
+
+function answerSynchronisation(
+  state: BankState,
+  { keyUser }: Dialog,
+  request: BankRequest,
+  synchronisation: Segment,
+): Reply {
+  const lastCounter = keyUser?.lastCounters.get(request.keySignature?.senderId ?? '') ?? 0;
+  const elements =
+    getText(synchronisation, 1) === SIGNATURE_COUNTER_MODE
+      ? ['', '', String(lastCounter)]
+      : [state.createId(SYSTEM_ID_PREFIX)];
+  return attachReply(synchronisation, buildSuccessReply(buildSegment('HISYN', 4, elements)));
 }
 
 function answerLogin(
@@ -36,10 +69,7 @@ function answerLogin(
 ): Reply {
   const { bank } = dialog;
   const systemId = getText(findOrder(request, 'HKIDN'), 3);
-  // Any ID of this form is known, so that stored logins survive a restart of the server.
-  if (!systemId.startsWith(SYSTEM_ID_PREFIX)) {
-    throw new DialogAbort('9391', 'Kundensystem-ID unbekannt. Bitte synchronisieren.');
-  }
+  checkSystemId(systemId);
   const tanOrder = findOrder(request, 'HKTAN');
   const isMediaQuery = getText(tanOrder, 2) === 'HKTAB';
   checkTanRequest(dialog, tanOrder, isMediaQuery ? 'HKTAB' : 'HKIDN');
@@ -77,12 +107,14 @@ export function initialiseDialog(state: BankState, dialog: Dialog, request: Bank
   }
   const reply = answerPreparation(dialog, preparation);
   if (!dialog.login) {
-    return reply;
+    return [...reply, ...answerKeyRequests(dialog, request)];
   }
   const synchronisation = findOrder(request, 'HKSYN');
   if (synchronisation) {
-    const systemId = buildSegment('HISYN', 4, [state.createId(SYSTEM_ID_PREFIX)]);
-    return [...reply, ...attachReply(synchronisation, buildSuccessReply(systemId))];
+    return [...reply, ...answerSynchronisation(state, dialog, request, synchronisation)];
+  }
+  if (dialog.keyUser) {
+    return [...reply, ...answerKeyLogin(dialog, dialog.login, request)];
   }
   return [...reply, ...answerLogin(state, dialog, dialog.login, request)];
 }

@@ -4,6 +4,7 @@ import { ACCOUNT_TYPE_CODES, listAccounts } from '../data/accounts';
 import { listJobs } from '../jobs';
 import { formatNationalAccount } from '../jobs/accountReference';
 import type { Job } from '../jobs/job';
+import { KEY_PROFILE_VERSIONS } from './keyEnvelope';
 import { REPORT_DESCRIPTOR } from './payeeVerification';
 import { buildSegment } from './reply';
 import { COUNTRY_CODE } from './values';
@@ -68,6 +69,11 @@ export function buildBankParameters(bank: BankProfile): SegmentContent[] {
       '1',
       '1',
       '300',
+    ]),
+    buildSegment('HISHV', 3, [
+      'N',
+      ['PIN', '1'],
+      bank.keyMethod ? [bank.keyMethod, ...Object.values(KEY_PROFILE_VERSIONS)] : [],
     ]),
     buildSegment('HIPINS', 1, ['1', '1', '0', ['5', '20', '6', 'Anmeldename', '', ...tanFlags]]),
     buildSegment('HITANS', bank.tanVersion, ['1', '1', '0', ['N', 'N', '0', ...tanMethods]]),

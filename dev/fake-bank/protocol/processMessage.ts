@@ -2,20 +2,45 @@ import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import type { BankProfile } from '../bankProfiles';
 import { SLOW_RESPONSE_DELAY_MS, TEST_LOGINS } from '../testLogins';
 import { checkCredentials } from './checkCredentials';
-import { parseRequest, serialiseResponse, type BankRequest } from './envelope';
+import {
+  findOrder,
+  parseRequest,
+  serialiseResponse,
+  type BankRequest,
+  type ResponseProtection,
+} from './envelope';
 import { initialiseDialog } from './initialiseDialog';
+import { readKeyEnvelope } from './keyEnvelope';
+import { authenticateKeyUser, enrolKeyUser } from './keyUsers';
 import { processOrder } from './processOrder';
 import { DialogAbort, OrderRejection, type Reply, type ReturnCode } from './reply';
 import type { BankState, Dialog } from './state';
+import { COUNTRY_CODE } from './values';
 
 const MAINTENANCE_PAGE = '<!DOCTYPE html><html><body><h1>Wartungsarbeiten</h1></body></html>';
 const ONE_STEP_SECURITY_FUNCTION = '999';
 
-function createDialog(state: BankState, bank: BankProfile, { signature }: BankRequest): Dialog {
+type Sender = Pick<Dialog, 'login' | 'keyUser'>;
+
+function authenticateSender(state: BankState, bank: BankProfile, request: BankRequest): Sender {
+  const { signature, keySignature } = request;
+  if (keySignature) {
+    const keyUser = authenticateKeyUser(state, request, keySignature);
+    return { login: keyUser.login, keyUser };
+  }
+  return { login: signature ? checkCredentials(state, bank, signature) : null, keyUser: null };
+}
+
+function createDialog(
+  state: BankState,
+  bank: BankProfile,
+  { signature }: BankRequest,
+  sender: Sender,
+): Dialog {
   return {
+    ...sender,
     id: state.createId('DLG'),
     bank,
-    login: signature ? checkCredentials(state, bank, signature) : null,
     tanMethod:
       bank.tanMethods.find(method => method.securityFunction === signature?.securityFunction) ??
       null,
@@ -28,14 +53,14 @@ function createDialog(state: BankState, bank: BankProfile, { signature }: BankRe
 }
 
 function checkMessage(
-  state: BankState,
   dialog: Dialog,
   { messageNumber, signature }: BankRequest,
+  sender: Sender,
 ): void {
   if (messageNumber !== dialog.lastMessageNumber + 1) {
     throw new DialogAbort('9120', 'Nachrichtennummer nicht erwartet.');
   }
-  if ((signature ? checkCredentials(state, dialog.bank, signature) : null) !== dialog.login) {
+  if (sender.login !== dialog.login) {
     throw new DialogAbort('9340', 'Signatur passt nicht zum Dialog.');
   }
   const expectedFunction = dialog.tanMethod?.securityFunction ?? ONE_STEP_SECURITY_FUNCTION;
@@ -57,6 +82,16 @@ function summariseReply(reply: Reply): ReturnCode {
   return ['0010', 'Nachricht entgegengenommen.'];
 }
 
+function getProtection({ bank, keyUser }: Dialog, request: BankRequest): ResponseProtection {
+  if (!keyUser || !request.keySignature) {
+    const keyRequest = findOrder(request, 'HKISA');
+    return { envelope: keyRequest && readKeyEnvelope(bank, keyRequest, 3) };
+  }
+  const { envelope, userId } = request.keySignature;
+  const keyName = [COUNTRY_CODE, bank.code, userId, 'V', envelope.version, '1'];
+  return { envelope, recipient: { keyName, key: keyUser.keys.encryption } };
+}
+
 async function answerRequest(
   state: BankState,
   bank: BankProfile,
@@ -68,14 +103,25 @@ async function answerRequest(
   if (request.signature?.userId === TEST_LOGINS.slow.userId) {
     await state.clock.sleep(SLOW_RESPONSE_DELAY_MS);
   }
+  if (request.keySignature && findOrder(request, 'HKSAK')) {
+    const confirmation = enrolKeyUser(state, request, request.keySignature);
+    const { envelope } = request.keySignature;
+    return serialiseResponse(
+      { ...request, dialogId: state.createId('DLG') },
+      [['0100', 'Dialog beendet.']],
+      confirmation,
+      { envelope },
+    );
+  }
+  const sender = authenticateSender(state, bank, request);
   const isFirstMessage = request.dialogId === '0';
   const dialog = isFirstMessage
-    ? createDialog(state, bank, request)
+    ? createDialog(state, bank, request, sender)
     : state.dialogs.get(request.dialogId);
   if (dialog?.bank !== bank) {
     throw new DialogAbort('9120', 'Dialog-ID unbekannt.');
   }
-  checkMessage(state, dialog, request);
+  checkMessage(dialog, request, sender);
   dialog.lastMessageNumber = request.messageNumber;
   const reply = isFirstMessage
     ? initialiseDialog(state, dialog, request)
@@ -83,7 +129,12 @@ async function answerRequest(
   if (isFirstMessage) {
     state.dialogs.set(dialog.id, dialog);
   }
-  return serialiseResponse({ ...request, dialogId: dialog.id }, [summariseReply(reply)], reply);
+  return serialiseResponse(
+    { ...request, dialogId: dialog.id },
+    [summariseReply(reply)],
+    reply,
+    getProtection(dialog, request),
+  );
 }
 
 export async function processMessage(
@@ -93,7 +144,7 @@ export async function processMessage(
 ): Promise<Uint8Array> {
   let request: BankRequest = { dialogId: '0', messageNumber: 1, orders: [] };
   try {
-    request = parseRequest(message);
+    request = parseRequest(bank, message);
     return await answerRequest(state, bank, request);
   } catch (error) {
     if (!(error instanceof OrderRejection)) {

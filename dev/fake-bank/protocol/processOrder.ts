@@ -29,7 +29,7 @@ async function runJob(context: JobContext, job: Job): Promise<Reply> {
     state.executedOrders.push({ bankId: dialog.bank.id, segment: order });
     return reply;
   };
-  if (job.tanPolicy === 'none') {
+  if (job.tanPolicy === 'none' || dialog.keyUser) {
     return executeJob();
   }
   checkTanRequest(dialog, findOrder(request, 'HKTAN'), job.code);
@@ -56,6 +56,10 @@ async function answerJob(context: JobContext): Promise<Reply> {
     throw new OrderRejection('9076', 'Namensabgleich erforderlich.');
   }
   const { reply, isConfirmationWaived } = startVerification(context, await job.listPayees(context));
+  if (context.dialog.keyUser && !isConfirmationWaived) {
+    const checkRequest = buildReturnCodes(['3090', 'Ergebnis des Namensabgleichs prüfen.']);
+    return attachReply(verificationRequest, [checkRequest, ...reply]);
+  }
   const orderReply = isConfirmationWaived
     ? await runJob(context, job)
     : [buildReturnCodes(['3945', 'Freigabe ohne VOP-Bestätigung nicht möglich.'])];

@@ -1,5 +1,6 @@
 import type { Segment } from '../../../src/fints/syntax/segment';
 import type { Clock } from '../../../src/platform/clock';
+import type { KeyPurpose, RsaPublicKey } from '../../../src/types/keys';
 import type { DocumentOrder } from '../../../src/types/paymentDocument';
 import type { BankId, BankProfile, TanMethodProfile } from '../bankProfiles';
 import type { HeldOrder } from '../data/heldOrders';
@@ -22,11 +23,21 @@ export interface Verification {
   transfers: DocumentOrder[];
 }
 
+export interface KeyUser {
+  login: TestLogin;
+  keys: Record<KeyPurpose, RsaPublicKey>;
+  activatedAt: number;
+  /** The last signature counter, by card ID or system ID. */
+  lastCounters: Map<string, number>;
+}
+
 export interface Dialog {
   id: string;
   bank: BankProfile;
   /** `null` in an anonymous dialog. */
   login: TestLogin | null;
+  /** Set with a key file or a chip card, whose signature replaces the TAN. */
+  keyUser: KeyUser | null;
   /** `null` with the one-step security function 999. */
   tanMethod: TanMethodProfile | null;
   lastMessageNumber: number;
@@ -49,6 +60,8 @@ export interface BankState {
   dialogs: Map<string, Dialog>;
   /** By bank code and user ID. */
   wrongPinCounts: Map<string, number>;
+  /** By bank code and user ID. */
+  keyUsers: Map<string, KeyUser>;
   authenticatedSystemIds: Set<string>;
   executedOrders: ExecutedOrder[];
   heldOrders: HeldOrder[];

@@ -16,8 +16,8 @@ export function getText(
   return typeof member === 'string' ? member : '';
 }
 
-export function getBinary(segment: Segment, elementNumber: number): Uint8Array {
-  const member = segment.elements[elementNumber - 1]?.[0] ?? '';
+export function getBinary(segment: Segment, elementNumber: number, memberNumber = 1): Uint8Array {
+  const member = segment.elements[elementNumber - 1]?.[memberNumber - 1] ?? '';
   if (typeof member === 'string') {
     throw new OrderRejection('9160', 'Ein Pflichtfeld fehlt.');
   }

@@ -35,6 +35,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileKey from 'lucide-react-native/icons/file-key';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
@@ -96,6 +97,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Tv from 'lucide-react-native/icons/tv';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Upload from 'lucide-react-native/icons/upload';
+import Usb from 'lucide-react-native/icons/usb';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -145,6 +147,7 @@ export const GLYPHS = {
   ellipsis: Ellipsis,
   eye: Eye,
   'eye-off': EyeOff,
+  'file-key': FileKey,
   'file-text': FileText,
   'file-up': FileUp,
   'fingerprint-pattern': FingerprintPattern,
@@ -206,6 +209,7 @@ export const GLYPHS = {
   tv: Tv,
   'undo-2': Undo2,
   upload: Upload,
+  usb: Usb,
   user: User,
   users: Users,
   utensils: Utensils,

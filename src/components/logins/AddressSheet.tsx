@@ -5,12 +5,13 @@ import { TextPromptSheet } from '../forms/TextPromptSheet';
 
 interface Props extends SheetState {
   address: string | null;
+  isForKeys?: boolean;
   /** Rejects if no PIN may be sent to the address. */
   onSave: (address: string) => Promise<unknown>;
 }
 
-export function AddressSheet({ address, ...sheetProps }: Props): ReactElement {
-  const { t } = useTranslation('logins');
+export function AddressSheet({ address, isForKeys, ...sheetProps }: Props): ReactElement {
+  const { t } = useTranslation(['logins', 'keys']);
   return (
     <TextPromptSheet
       {...sheetProps}
@@ -19,7 +20,7 @@ export function AddressSheet({ address, ...sheetProps }: Props): ReactElement {
       initialText={address ?? ''}
       field={{
         label: t('form.address'),
-        hint: t('form.addressHint'),
+        hint: t(isForKeys ? 'keys:form.addressHint' : 'form.addressHint'),
         keyboardType: 'url',
         autoCapitalize: 'none',
         autoCorrect: false,

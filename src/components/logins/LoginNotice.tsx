@@ -50,7 +50,9 @@ export function LoginNotice({ login, onOpen }: Props): ReactElement | null {
     return <Banner tone="info" icon="refresh-cw" title={title} />;
   }
   if (status !== 'ok') {
-    const hint = t(`statusHint.${status}`);
+    const hint = t(
+      status === 'locked' && login.keyAccess ? 'statusHint.keysLocked' : `statusHint.${status}`,
+    );
     return (
       <Banner
         {...STATUS_APPEARANCES[status]}

@@ -22,7 +22,9 @@ import { SwitchRow } from '../common/SwitchRow';
 import { AddressSheet } from './AddressSheet';
 
 export function LoginSettings({ login }: { login: LoginSummary }): ReactElement {
-  const { id: loginId, hasSavedPin } = login;
+  const { id: loginId, hasSavedPin, securityMethod } = login;
+  const usesCard = securityMethod === 'chipCard';
+  const secret = securityMethod === 'keyFile' ? 'password' : 'pin';
   const { t } = useTranslation('logins');
   const dispatch = useAppDispatch();
   const [isEditingAddress, setIsEditingAddress] = useState(false);
@@ -35,7 +37,7 @@ export function LoginSettings({ login }: { login: LoginSummary }): ReactElement 
   const pinEntry = useBankAction(async () => {
     await reenterPin(loginId).unwrap();
     dispatch(clearRefresh(loginId));
-    showSuccessToast(t('detail.pinAccepted'));
+    showSuccessToast(t('detail.loginAccepted'));
   });
   const methodChange = useBankAction(async () => {
     await changeTanMethod(loginId).unwrap();
@@ -55,7 +57,7 @@ export function LoginSettings({ login }: { login: LoginSummary }): ReactElement 
         <ListRow
           icon="key-round"
           tint={PALETTE.amber}
-          title={t('detail.enterPin')}
+          title={t(`detail.${secret}.enter`)}
           subtitle={t(hasSavedPin ? 'detail.pinSaved' : 'detail.pinNotSaved')}
           trailing={pinEntry.isRunning ? spinner : undefined}
           onPress={pinEntry.run}
@@ -64,28 +66,32 @@ export function LoginSettings({ login }: { login: LoginSummary }): ReactElement 
           <ListRow
             icon="x"
             tint={PALETTE.grey}
-            title={t('detail.forgetPin')}
+            title={t(`detail.${secret}.delete`)}
             trailing={null}
             onPress={pinDeletion.run}
           />
         )}
-        <ListRow
-          icon="shield-check"
-          tint={PALETTE.violet}
-          title={t('detail.tanMethod')}
-          subtitle={methodName || t('detail.noTanMethod')}
-          trailing={methodChange.isRunning ? spinner : undefined}
-          onPress={methodChange.run}
-        />
-        <SwitchRow
-          icon="refresh-cw"
-          tint={PALETTE.green}
-          title={t('detail.autoRefresh')}
-          subtitle={t(hasSavedPin ? 'detail.autoRefreshHint' : 'detail.autoRefreshNeedsPin')}
-          isOn={hasSavedPin && login.isAutoRefreshEnabled}
-          isDisabled={!hasSavedPin}
-          onChange={autoRefreshChange.run}
-        />
+        {securityMethod === 'pinTan' && (
+          <ListRow
+            icon="shield-check"
+            tint={PALETTE.violet}
+            title={t('detail.tanMethod')}
+            subtitle={methodName || t('detail.noTanMethod')}
+            trailing={methodChange.isRunning ? spinner : undefined}
+            onPress={methodChange.run}
+          />
+        )}
+        {!usesCard && (
+          <SwitchRow
+            icon="refresh-cw"
+            tint={PALETTE.green}
+            title={t('detail.autoRefresh')}
+            subtitle={t(hasSavedPin ? 'detail.autoRefreshHint' : `detail.${secret}.required`)}
+            isOn={hasSavedPin && login.isAutoRefreshEnabled}
+            isDisabled={!hasSavedPin}
+            onChange={autoRefreshChange.run}
+          />
+        )}
         <ListRow
           icon="globe"
           tint={PALETTE.blue}
@@ -97,6 +103,7 @@ export function LoginSettings({ login }: { login: LoginSummary }): ReactElement 
       </ListCard>
       <AddressSheet
         address={login.address}
+        isForKeys={login.keyAccess !== null}
         isVisible={isEditingAddress}
         onClose={() => setIsEditingAddress(false)}
         onSave={address => changeAddress({ loginId, address }).unwrap()}

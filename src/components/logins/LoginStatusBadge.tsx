@@ -5,6 +5,7 @@ import { Badge } from '../common/Badge';
 
 export const STATUS_APPEARANCES = {
   ok: { tone: 'success', icon: 'check' },
+  awaitingActivation: { tone: 'warning', icon: 'clock' },
   needsTan: { tone: 'warning', icon: 'shield' },
   needsConsent: { tone: 'warning', icon: 'shield' },
   serviceInactive: { tone: 'warning', icon: 'cloud' },

@@ -5,17 +5,22 @@ import { ListCard } from '../common/Card';
 import { SwitchRow } from '../common/SwitchRow';
 import type { FormBinding } from '../forms/FormTextField';
 
+interface Props<Values extends FieldValues, Output> extends FormBinding<Values, Output> {
+  isKeyPassword?: boolean;
+}
+
 export function SavePinField<Values extends FieldValues, Output>({
   form,
   name,
-}: FormBinding<Values, Output>): ReactElement {
-  const { t } = useTranslation('logins');
+  isKeyPassword,
+}: Props<Values, Output>): ReactElement {
+  const { t } = useTranslation(['logins', 'keys']);
   const { field } = useController({ control: form.control, name });
   return (
     <ListCard>
       <SwitchRow
-        title={t('form.savePin')}
-        subtitle={t('form.savePinHint')}
+        title={t(isKeyPassword ? 'keys:form.savePassword' : 'form.savePin')}
+        subtitle={t(isKeyPassword ? 'keys:form.savePasswordHint' : 'form.savePinHint')}
         isOn={field.value}
         onChange={field.onChange}
       />

@@ -13,7 +13,7 @@ const TICK_MS = 1000;
 export function ApprovalPrompt({ prompt }: { prompt: BankPrompt<'approval'> }): ReactElement {
   const { t } = useTranslation('logins');
   const { bankName, summaryRows } = prompt;
-  const { challenge, startedAt, expiresAt, requiresConfirmation } = prompt.request;
+  const { challenge, startedAt, expiresAt } = prompt.request;
   const remainingMs = Math.max(expiresAt - useTimestamp(TICK_MS), 0);
   return (
     <>
@@ -23,9 +23,18 @@ export function ApprovalPrompt({ prompt }: { prompt: BankPrompt<'approval'> }): 
         caption={t('prompt.approvalWaiting', { time: moment.utc(remainingMs).format('m:ss') })}
       />
       <ChallengeDetails bankName={bankName} challenge={challenge} summaryRows={summaryRows} />
-      {requiresConfirmation && (
+    </>
+  );
+}
+
+export function ApprovalActions({ prompt }: { prompt: BankPrompt<'approval'> }): ReactElement {
+  const { t } = useTranslation(['logins', 'common']);
+  return (
+    <>
+      {prompt.request.requiresConfirmation && (
         <Button label={t('prompt.approvalConfirm')} onPress={prompt.submit} />
       )}
+      <Button variant="outline" label={t('common:cancel')} onPress={prompt.cancel} />
     </>
   );
 }

@@ -5,10 +5,12 @@ import type { BankPrompt } from '../../types/bankPrompt';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { ApprovalPrompt } from './ApprovalPrompt';
-import { TanMediumPrompt, TanMethodPrompt } from './ChoicePrompts';
-import { PinPrompt } from './PinPrompt';
-import { TanPrompt } from './TanPrompt';
+import { ApprovalActions, ApprovalPrompt } from './ApprovalPrompt';
+import { CardPinInput, CardPinPrompt, CardPrompt } from './CardPrompts';
+import { KeyUserPrompt, TanMediumPrompt, TanMethodPrompt } from './ChoicePrompts';
+import { BankKeyActions, BankKeyPrompt, KeyPasswordInput, KeyPasswordPrompt } from './KeyPrompts';
+import { PinInput, PinPrompt } from './PinPrompt';
+import { TanInput, TanPrompt } from './TanPrompt';
 
 function PromptContent({ prompt }: { prompt: BankPrompt }): ReactElement {
   switch (prompt.kind) {
@@ -22,12 +24,43 @@ function PromptContent({ prompt }: { prompt: BankPrompt }): ReactElement {
       return <TanPrompt prompt={prompt} />;
     case 'approval':
       return <ApprovalPrompt prompt={prompt} />;
+    case 'keyPassword':
+      return <KeyPasswordPrompt prompt={prompt} />;
+    case 'keyUser':
+      return <KeyUserPrompt prompt={prompt} />;
+    case 'bankKey':
+      return <BankKeyPrompt prompt={prompt} />;
+    case 'card':
+      return <CardPrompt prompt={prompt} />;
+    case 'cardPin':
+      return <CardPinPrompt prompt={prompt} />;
+  }
+}
+
+/** The field and the buttons. They do not scroll, so they stay above the keyboard. */
+function PromptFooter({ prompt }: { prompt: BankPrompt }): ReactElement {
+  const { t } = useTranslation();
+  switch (prompt.kind) {
+    case 'pin':
+      return <PinInput prompt={prompt} />;
+    case 'tan':
+      return <TanInput prompt={prompt} />;
+    case 'approval':
+      return <ApprovalActions prompt={prompt} />;
+    case 'keyPassword':
+      return <KeyPasswordInput prompt={prompt} />;
+    case 'bankKey':
+      return <BankKeyActions prompt={prompt} />;
+    case 'cardPin':
+      return <CardPinInput prompt={prompt} />;
+    default:
+      return <Button variant="outline" label={t('cancel')} onPress={prompt.cancel} />;
   }
 }
 
 /** Answers the questions of all bank dialogs, one at a time. Locking the app cancels them. */
 export function BankPromptSheet(): ReactElement {
-  const { t } = useTranslation(['logins', 'common']);
+  const { t } = useTranslation('logins');
   const { promptQueue } = useAppContext();
   const prompts = useSyncExternalStore(promptQueue.subscribe, promptQueue.getPrompts);
   // While the sheet closes it keeps the answered prompt, and a new one waits until it reopens.
@@ -57,11 +90,7 @@ export function BankPromptSheet(): ReactElement {
       onHidden={finishClosing}
       footer={
         <>
-          <Button
-            variant={shownPrompt?.kind === 'approval' ? 'outline' : 'text'}
-            label={t('common:cancel')}
-            onPress={cancelPrompt}
-          />
+          {shownPrompt && <PromptFooter key={shownPrompt.id} prompt={shownPrompt} />}
           {prompts.length > 1 && (
             <AppText variant="caption" colour="textSecondary" isCentred>
               {t('prompt.queued', { count: prompts.length - 1 })}

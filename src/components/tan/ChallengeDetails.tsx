@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
@@ -6,8 +6,7 @@ import { createStyleHook } from '../../hooks/useTheme';
 import type { SummaryRow } from '../../types/bankPrompt';
 import type { TanChallenge } from '../../types/tan';
 import { AppText } from '../common/AppText';
-import { Divider } from '../common/Card';
-import { DetailRow } from '../common/DetailRow';
+import { SummaryRows } from './SummaryRows';
 
 interface Props {
   bankName: string;
@@ -31,14 +30,7 @@ export function ChallengeDetails({ bankName, challenge, summaryRows }: Props): R
         </AppText>
         <AppText selectable>{text || t(`methodKinds.${method.kind}`)}</AppText>
       </View>
-      <View>
-        {[...summaryRows, deviceRow].map((row, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <DetailRow {...row} />
-          </Fragment>
-        ))}
-      </View>
+      <SummaryRows rows={[...summaryRows, deviceRow]} />
     </>
   );
 }

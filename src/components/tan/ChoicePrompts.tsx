@@ -35,6 +35,20 @@ export function TanMethodPrompt({ prompt }: { prompt: BankPrompt<'tanMethod'> })
   );
 }
 
+export function KeyUserPrompt({ prompt }: { prompt: BankPrompt<'keyUser'> }): ReactElement {
+  const { t } = useTranslation('keys');
+  return (
+    <>
+      <PromptHeader title={t('prompt.userTitle')} caption={prompt.bankName} />
+      <ListCard>
+        {prompt.userIds.map((userId, index) => (
+          <ListRow key={index} icon="user" title={userId} onPress={() => prompt.submit(index)} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
 export function TanMediumPrompt({ prompt }: { prompt: BankPrompt<'tanMedium'> }): ReactElement {
   const { t } = useTranslation('logins');
   return (

@@ -8,28 +8,26 @@ import { useFieldSchemas } from '../../hooks/useFieldSchemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { parseTan } from '../../services/logins/credentials';
 import type { BankPrompt } from '../../types/bankPrompt';
-import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { FormTextField } from '../forms/FormTextField';
 import { ChallengeDetails } from './ChallengeDetails';
 import { FlickerCode } from './FlickerCode';
+import { PromptActions } from './PromptActions';
 import { PromptHeader } from './PromptHeader';
 import { useDelayedFocus } from './useDelayedFocus';
 
+function hasOpticalCode({ challenge }: BankPrompt<'tan'>): boolean {
+  return challenge.imageUri !== null || challenge.flickerCode !== null;
+}
+
 export function TanPrompt({ prompt }: { prompt: BankPrompt<'tan'> }): ReactElement {
   const { t } = useTranslation('logins');
-  const { buildParsed } = useFieldSchemas();
-  const form = useSchemaForm({ tan: '' }, () => z.object({ tan: buildParsed(parseTan) }));
-  const submitForm = form.handleSubmit(({ tan }) => prompt.submit(tan));
   const { bankName, challenge, summaryRows } = prompt;
   const { imageUri, flickerCode } = challenge;
-  const hasCode = imageUri !== null || flickerCode !== null;
-  // The keyboard would cover the code before it is scanned.
-  useDelayedFocus(form.setFocus, hasCode ? null : 'tan');
   return (
     <>
       <PromptHeader
-        picture={!hasCode && <IconTile icon="shield-check" size={56} />}
+        picture={!hasOpticalCode(prompt) && <IconTile icon="shield-check" size={56} />}
         title={t('prompt.tanTitle')}
         caption={bankName}
       />
@@ -47,6 +45,19 @@ export function TanPrompt({ prompt }: { prompt: BankPrompt<'tan'> }): ReactEleme
         </View>
       )}
       <ChallengeDetails bankName={bankName} challenge={challenge} summaryRows={summaryRows} />
+    </>
+  );
+}
+
+export function TanInput({ prompt }: { prompt: BankPrompt<'tan'> }): ReactElement {
+  const { t } = useTranslation('logins');
+  const { buildParsed } = useFieldSchemas();
+  const form = useSchemaForm({ tan: '' }, () => z.object({ tan: buildParsed(parseTan) }));
+  const submitForm = form.handleSubmit(({ tan }) => prompt.submit(tan));
+  // The keyboard would cover the code before it is scanned.
+  useDelayedFocus(form.setFocus, hasOpticalCode(prompt) ? null : 'tan');
+  return (
+    <>
       <FormTextField
         form={form}
         name="tan"
@@ -55,10 +66,14 @@ export function TanPrompt({ prompt }: { prompt: BankPrompt<'tan'> }): ReactEleme
         autoCapitalize="none"
         autoComplete="one-time-code"
         autoCorrect={false}
-        keyboardType={challenge.isNumericTan ? 'number-pad' : 'default'}
+        keyboardType={prompt.challenge.isNumericTan ? 'number-pad' : 'default'}
         onSubmitEditing={() => submitForm()}
       />
-      <Button label={t('prompt.tanSubmit')} onPress={submitForm} />
+      <PromptActions
+        submitLabel={t('prompt.tanSubmit')}
+        onSubmit={submitForm}
+        onCancel={prompt.cancel}
+      />
     </>
   );
 }

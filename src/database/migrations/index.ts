@@ -7,6 +7,7 @@ import { CREATE_PAYMENTS } from './006-payments';
 import { CREATE_CONTRACTS } from './007-contracts';
 import { CREATE_STATEMENTS } from './008-statements';
 import { CREATE_ADD_ONS } from './009-add-ons';
+import { ADD_KEY_ACCESS } from './010-keys';
 
 /**
  * The statements of each migration. `PRAGMA user_version` counts those that were applied.
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_CONTRACTS,
   CREATE_STATEMENTS,
   CREATE_ADD_ONS,
+  ADD_KEY_ACCESS,
 ];

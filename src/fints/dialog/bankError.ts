@@ -2,7 +2,7 @@ import { KontorError, type ErrorCode } from '../../domain/errors';
 import { RETURN_CODES, type BankResponse, type ReturnCode } from './bankResponse';
 
 // Banks report a lock as warning 3931 or 3938, not only as a 9xxx error.
-const LOCK_CODES = ['3931', '3938', '9930', '9931', '9933'];
+const LOCK_CODES = ['3931', '3938', '9330', '9930', '9931', '9933'];
 const SUMMARY_CODES: string[] = [RETURN_CODES.messageHasErrors, RETURN_CODES.dialogAborted];
 
 /** The first row with a matching return code classifies a response. */

@@ -14,6 +14,7 @@ export const RETURN_CODES = {
   approvalPushPending: '3957',
   messageHasErrors: '9050',
   authenticationRequired: '9075',
+  signatureCounterUsed: '9390',
   systemIdUnknown: '9391',
   dialogAborted: '9800',
 } as const;

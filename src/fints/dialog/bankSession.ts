@@ -19,3 +19,6 @@ export interface BankSession {
   readonly clock: Clock;
   readonly log: DiagnosticLog;
 }
+
+/** What a dialog without a signature needs. */
+export type AnonymousSession = Omit<BankSession, 'security'>;

@@ -1,6 +1,6 @@
 import { KontorError } from '../../domain/errors';
 import { ONE_STEP_SECURITY_FUNCTION } from '../security/pinTanProfile';
-import { HKSYN } from '../segments/administration';
+import { HISYN, HKSYN, SYNCHRONISATION_MODES } from '../segments/administration';
 import { HITAB, HKTAB, HKTAN } from '../segments/tan';
 import { getMethodOption, type TanMethod } from '../tan/tanMethods';
 import { BankError } from './bankError';
@@ -12,10 +12,14 @@ import {
   UNASSIGNED_SYSTEM_ID,
 } from './clientState';
 import type { Dialog } from './dialog';
-import { openDialog } from './openDialog';
+import {
+  buildIdentification,
+  buildPreparation,
+  openDialog,
+  runSingleMessageDialog,
+} from './openDialog';
 import type { BankSession } from './bankSession';
 
-const NEW_SYSTEM_ID_MODE = 0;
 // Sparkassen reject the filter for active media, so all are requested.
 const ALL_MEDIA_QUERY = { mediumType: 0, mediumClass: 'A' };
 const ACTIVE_MEDIUM_STATUS = '1';
@@ -88,7 +92,7 @@ async function prepareTanMethod(session: BankSession): Promise<TanMethod | null>
 /** Obtains a system ID, the bank parameters and the user's TAN methods. */
 async function synchronise(session: BankSession): Promise<void> {
   session.state = { ...session.state, systemId: UNASSIGNED_SYSTEM_ID };
-  const extraSegments = [HKSYN.encode({ mode: NEW_SYSTEM_ID_MODE })];
+  const extraSegments = [HKSYN.encode({ mode: SYNCHRONISATION_MODES.systemId })];
   const dialog = await openDialog(session, { tanMethod: null, extraSegments }).catch(
     async error => {
       const needsTanMethod = isRecoverableError(error, RETURN_CODES.authenticationRequired);
@@ -102,11 +106,43 @@ async function synchronise(session: BankSession): Promise<void> {
   await dialog.close();
 }
 
+/** Adopts the bank's signature counter, if Kontor keeps one for this security method. */
+async function synchroniseSignatureCounter(session: BankSession): Promise<void> {
+  const { storeSignatureCounter } = session.security;
+  if (!storeSignatureCounter) {
+    return;
+  }
+  const { segments } = await runSingleMessageDialog(session, [
+    buildIdentification(session),
+    buildPreparation(session),
+    HKSYN.encode({ mode: SYNCHRONISATION_MODES.signatureCounter }),
+  ]);
+  await storeSignatureCounter(HISYN.decodeFirst(segments)?.signatureCounter ?? 0);
+}
+
+/** The stored signature counter is behind the bank's after a backup was restored. */
+async function openJobDialog(session: BankSession): Promise<Dialog> {
+  const options = { tanMethod: await prepareTanMethod(session) };
+  try {
+    return await openDialog(session, options);
+  } catch (error) {
+    const isCounterUsed = isRecoverableError(error, RETURN_CODES.signatureCounterUsed);
+    if (!isCounterUsed || !session.security.storeSignatureCounter) {
+      throw error;
+    }
+    await synchroniseSignatureCounter(session);
+    return openDialog(session, options);
+  }
+}
+
 /** Opens a dialog for jobs, after any synchronisation and TAN set-up. The caller closes it. */
 export async function logIn(session: BankSession): Promise<Dialog> {
+  if (!session.security.usesSystemId) {
+    return openJobDialog(session);
+  }
   if (session.state.systemId !== UNASSIGNED_SYSTEM_ID) {
     try {
-      return await openDialog(session, { tanMethod: await prepareTanMethod(session) });
+      return await openJobDialog(session);
     } catch (error) {
       if (!isRecoverableError(error, RETURN_CODES.systemIdUnknown)) {
         throw error;
@@ -114,5 +150,6 @@ export async function logIn(session: BankSession): Promise<Dialog> {
     }
   }
   await synchronise(session);
-  return openDialog(session, { tanMethod: await prepareTanMethod(session) });
+  await synchroniseSignatureCounter(session);
+  return openJobDialog(session);
 }

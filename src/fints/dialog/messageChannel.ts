@@ -6,12 +6,12 @@ import { parseSegments } from '../syntax/parseSegments';
 import type { SegmentContent } from '../syntax/segment';
 import { createSyntaxError } from '../syntax/syntaxError';
 import type { TanMethod } from '../tan/tanMethods';
-import { BankError, listFailures } from './bankError';
+import { BankError, formatBankMessage, listFailures } from './bankError';
 import { hasReturnCode, readResponse, RETURN_CODES, type BankResponse } from './bankResponse';
 import { applyResponse } from './clientState';
 import type { BankSession } from './bankSession';
 
-const INITIAL_DIALOG_ID = '0';
+export const INITIAL_DIALOG_ID = '0';
 
 /** `interrupted`: the response to the last message did not arrive or was unreadable. */
 type ChannelStatus = 'new' | 'open' | 'interrupted' | 'ended';
@@ -47,14 +47,18 @@ export class MessageChannel {
     const request = await this.wrapOrders(orders, tan);
     this.messageCount++;
     this.status = 'interrupted';
-    const response = await this.unwrapResponse(await this.connection.exchangeMessage(request));
-    this.session.state = applyResponse(this.session.state, response);
+    const responseBytes = await this.connection.exchangeMessage(request);
+    const { response, isAuthentic } = await this.unwrapResponse(responseBytes);
     const { bankCode } = this.session.state;
     this.session.log.recordMessage({
       bankCode,
       segments: orders,
       returnCodes: response.returnCodes,
     });
+    if (!isAuthentic) {
+      throw this.createUnprotectedError(response);
+    }
+    this.session.state = applyResponse(this.session.state, response);
 
     const error = listFailures(response).length > 0 ? new BankError(bankName, response) : null;
     this.status = this.isFinalResponse(response, error) ? 'ended' : 'open';
@@ -83,6 +87,24 @@ export class MessageChannel {
     return isAccessDenied || (error !== null && this.messageCount === 1);
   }
 
+  /**
+   * A bank cannot encrypt its refusal of a login whose keys it does not know. An unprotected
+   * refusal of an order is no `BankError`: if it were forged, the user would pay twice.
+   */
+  private createUnprotectedError(response: BankResponse): KontorError {
+    const { bankName } = this.session;
+    const failures = listFailures(response);
+    if (failures.length === 0) {
+      return new KontorError('keys.responseForged', 'response is not signed and encrypted');
+    }
+    return this.messageCount === 1
+      ? new BankError(bankName, response)
+      : new KontorError('keys.refusalUnsigned', 'refusal is not signed and encrypted', {
+          bankName,
+          bankMessage: formatBankMessage(failures),
+        });
+  }
+
   private async wrapOrders(orders: SegmentContent[], tan?: string): Promise<Uint8Array> {
     const { state, security, clock } = this.session;
     const context = {
@@ -102,11 +124,13 @@ export class MessageChannel {
     });
   }
 
-  private async unwrapResponse(bytes: Uint8Array): Promise<BankResponse> {
+  private async unwrapResponse(
+    bytes: Uint8Array,
+  ): Promise<{ response: BankResponse; isAuthentic: boolean }> {
     const { security } = this.session;
     const message = parseMessage(bytes);
     const signedBytes = await security.decrypt(message.segments);
-    await security.verify(signedBytes);
+    const isAuthentic = await security.verify(signedBytes, message.segments);
     const response = readResponse(parseSegments(signedBytes));
     if (response.returnCodes.length === 0) {
       throw createSyntaxError('response has no return code');
@@ -114,6 +138,6 @@ export class MessageChannel {
     if (this.dialogId === INITIAL_DIALOG_ID) {
       this.dialogId = message.dialogId;
     }
-    return response;
+    return { response, isAuthentic };
   }
 }

@@ -3,10 +3,12 @@ import type { SegmentContent } from '../syntax/segment';
 import type { TanMethod } from '../tan/tanMethods';
 import { Dialog } from './dialog';
 import { MessageChannel } from './messageChannel';
-import type { BankSession } from './bankSession';
+import type { BankResponse } from './bankResponse';
+import type { AnonymousSession, BankSession } from './bankSession';
 import { buildTanRequest, completeTanStep } from './tanStep';
 
-const SYSTEM_ID_REQUIRED = 1;
+export const SYSTEM_ID_STATUS = { unused: 0, required: 1 } as const;
+
 const DEFAULT_LANGUAGE = 0;
 const MAX_PRODUCT_VERSION_LENGTH = 5;
 
@@ -17,22 +19,33 @@ export interface DialogOptions {
   extraSegments?: SegmentContent[];
 }
 
-function buildIdentification({ state, product }: BankSession): SegmentContent[] {
-  return [
-    HKIDN.encode({
-      bankCode: state.bankCode,
-      customerId: state.customerId ?? state.userId,
-      systemId: state.systemId,
-      systemIdStatus: SYSTEM_ID_REQUIRED,
-    }),
-    HKVVB.encode({
-      bankParameterVersion: state.bankParameters.version,
-      userParameterVersion: state.userParameters.version,
-      language: DEFAULT_LANGUAGE,
-      productId: product.id,
-      productVersion: product.version.slice(0, MAX_PRODUCT_VERSION_LENGTH),
-    }),
-  ];
+export function buildIdentification({ state, security }: BankSession): SegmentContent {
+  return HKIDN.encode({
+    bankCode: state.bankCode,
+    customerId: state.customerId ?? state.userId,
+    systemId: state.systemId,
+    systemIdStatus: security.usesSystemId ? SYSTEM_ID_STATUS.required : SYSTEM_ID_STATUS.unused,
+  });
+}
+
+export function buildPreparation({ state, product }: AnonymousSession): SegmentContent {
+  return HKVVB.encode({
+    bankParameterVersion: state.bankParameters.version,
+    userParameterVersion: state.userParameters.version,
+    language: DEFAULT_LANGUAGE,
+    productId: product.id,
+    productVersion: product.version.slice(0, MAX_PRODUCT_VERSION_LENGTH),
+  });
+}
+
+/** Runs a dialog whose first message, `segments`, is its only one before HKEND. */
+export async function runSingleMessageDialog(
+  session: BankSession,
+  segments: SegmentContent[],
+): Promise<BankResponse> {
+  const connection = await session.transport.connect(session.address);
+  const channel = new MessageChannel(session, connection, null);
+  return channel.sendMessage(segments).finally(() => channel.close());
 }
 
 /** Initialises a dialog, with strong authentication if the bank asks. The caller closes it. */
@@ -42,7 +55,8 @@ export async function openDialog(session: BankSession, options: DialogOptions): 
   const channel = new MessageChannel(session, connection, tanMethod);
   try {
     const response = await channel.sendMessage([
-      ...buildIdentification(session),
+      buildIdentification(session),
+      buildPreparation(session),
       ...buildTanRequest(channel, tanJobCode),
       ...extraSegments,
     ]);

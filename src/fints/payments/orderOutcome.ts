@@ -64,7 +64,8 @@ function isConclusiveRefusal({ responseCodes }: BankError, phase: OrderPhase): b
 function precedesAuthorisation(error: unknown, phase: OrderPhase): boolean {
   return phase === 'awaitingInput'
     ? hasErrorCode(error, 'common.cancelled', 'logins.inputTimeout', 'fints.characterUnsupported')
-    : phase === 'transmitted' && hasErrorCode(error, 'platform.messageTooLarge');
+    : phase === 'transmitted' &&
+        hasErrorCode(error, 'platform.messageTooLarge', 'keys.cardRemoved');
 }
 
 /** Returns what `error` in `phase` says about the order. In doubt, that is `unknown`. */

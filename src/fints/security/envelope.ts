@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { bankIdentifier } from '../segments/groups';
+import { keyName, securityProfile as profile } from '../segments/keyExchange';
 import { defineSegment } from '../syntax/defineSegment';
 import { binary, group, integer, list, optional, text, unused } from '../syntax/fields';
 import type { FieldValues } from '../syntax/fields';
@@ -7,16 +7,6 @@ import type { EnvelopeContext } from './securityProfile';
 
 const SENDER_ROLE = 1;
 const SECURITY_TIMESTAMP_TYPE = 1;
-
-const profile = group({ method: text, version: integer });
-const keyName = group({
-  bankCode: bankIdentifier,
-  userId: text,
-  /** `S` for signing, `V` for encryption. */
-  type: text,
-  number: integer,
-  version: integer,
-});
 
 const ORIGIN_FIELDS = {
   sender: group({ role: integer, cardId: optional(binary), systemId: text }),
@@ -30,8 +20,10 @@ export const HNSHK = defineSegment('HNSHK', [4], {
   controlReference: text,
   scope: integer,
   supplierRole: integer,
-  ...ORIGIN_FIELDS,
-  signatureCounter: integer,
+  sender: ORIGIN_FIELDS.sender,
+  /** Text, because its 16 digits can exceed the safe integers. */
+  signatureCounter: text,
+  timestamp: ORIGIN_FIELDS.timestamp,
   hashAlgorithm: list(integer),
   signatureAlgorithm: list(integer),
   keyName,
@@ -68,11 +60,19 @@ export const HNVSD = defineSegment('HNVSD', [1], { data: binary });
 
 export const SEGMENT_NUMBERS = { signatureHeader: 2, encryptionHeader: 998 } as const;
 
-/** Returns the elements that HNSHK and HNVSK share. */
-export function buildOrigin(context: EnvelopeContext): FieldValues<typeof ORIGIN_FIELDS> {
+/** The reference only pairs HNSHK with HNSHA, so any value other than 0 serves. */
+export function buildControlReference(context: EnvelopeContext): string {
+  return `1${context.timestamp % 1_000_000}`;
+}
+
+/** Returns the elements that HNSHK and HNVSK share. `cardId` replaces the system ID. */
+export function buildOrigin(
+  context: EnvelopeContext,
+  cardId?: Uint8Array,
+): FieldValues<typeof ORIGIN_FIELDS> {
   const localTime = moment(context.timestamp);
   return {
-    sender: { role: SENDER_ROLE, systemId: context.systemId },
+    sender: { role: SENDER_ROLE, cardId, systemId: cardId ? '' : context.systemId },
     timestamp: {
       type: SECURITY_TIMESTAMP_TYPE,
       date: localTime.format('YYYYMMDD'),

@@ -1,6 +1,14 @@
 import type { Segment, SegmentContent } from '../syntax/segment';
 import { numberSegments, serialiseSegments } from '../syntax/serialiseSegments';
-import { buildOrigin, HNSHA, HNSHK, HNVSD, HNVSK, SEGMENT_NUMBERS } from './envelope';
+import {
+  buildControlReference,
+  buildOrigin,
+  HNSHA,
+  HNSHK,
+  HNVSD,
+  HNVSK,
+  SEGMENT_NUMBERS,
+} from './envelope';
 import type { EnvelopeContext, SecurityProfile } from './securityProfile';
 
 export const ONE_STEP_SECURITY_FUNCTION = '999';
@@ -9,7 +17,7 @@ export const ONE_STEP_SECURITY_FUNCTION = '999';
 const SIGNATURE_FILLERS = {
   scope: 1,
   supplierRole: 1,
-  signatureCounter: 1,
+  signatureCounter: '1',
   hashAlgorithm: [1, 999, 1],
   signatureAlgorithm: [6, 10, 16],
 };
@@ -34,8 +42,7 @@ function getProfile(context: EnvelopeContext): { method: string; version: number
 
 function signOrders(orders: SegmentContent[], context: EnvelopeContext, pin: string): Segment[] {
   const { bankCode, userId, tan } = context;
-  // It only pairs HNSHK with HNSHA, so any value other than 0 serves.
-  const controlReference = `1${context.timestamp % 1_000_000}`;
+  const controlReference = buildControlReference(context);
   const header = HNSHK.encode({
     ...SIGNATURE_FILLERS,
     ...buildOrigin(context),
@@ -64,10 +71,11 @@ function wrapSegments(signedSegments: Segment[], context: EnvelopeContext): Segm
 export function createPinTanProfile(pin: string): SecurityProfile {
   return {
     usesTan: true,
+    usesSystemId: true,
     sign: async (orders, context) => signOrders(orders, context, pin),
     encrypt: async (signedSegments, context) => wrapSegments(signedSegments, context),
     // An error response can come without HNVSK and HNVSD.
     decrypt: async envelope => HNVSD.decodeFirst(envelope)?.data ?? serialiseSegments(envelope),
-    verify: async () => {},
+    verify: async () => true,
   };
 }

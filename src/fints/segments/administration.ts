@@ -1,5 +1,5 @@
 import { defineSegment, repeated } from '../syntax/defineSegment';
-import { group, integer, list, text, unused } from '../syntax/fields';
+import { group, integer, list, optional, text, unused } from '../syntax/fields';
 import { bankIdentifier } from './groups';
 
 /** Identification. */
@@ -19,9 +19,16 @@ export const HKVVB = defineSegment('HKVVB', [3], {
   productVersion: text,
 });
 
+export const SYNCHRONISATION_MODES = { systemId: 0, signatureCounter: 2 } as const;
+
 /** Synchronisation. */
 export const HKSYN = defineSegment('HKSYN', [3], { mode: integer });
-export const HISYN = defineSegment('HISYN', [3, 4], { systemId: text });
+export const HISYN = defineSegment('HISYN', [3, 4], {
+  systemId: text,
+  messageNumber: unused(),
+  /** The last one that the bank has seen. */
+  signatureCounter: optional(integer),
+});
 
 /** End of the dialog. */
 export const HKEND = defineSegment('HKEND', [1], { dialogId: text });

@@ -14,6 +14,11 @@ interface Token {
   endOffset: number;
 }
 
+export interface SegmentSpan {
+  segment: Segment;
+  startOffset: number;
+}
+
 function isDelimiter(byte: number): boolean {
   return byte === MEMBER_SEPARATOR || byte === ELEMENT_SEPARATOR || byte === SEGMENT_TERMINATOR;
 }
@@ -54,8 +59,8 @@ function buildSegment([header, ...elements]: Element[], endOffset: number): Segm
 }
 
 /** Parses consecutive segments in one pass. Binary members are views of `bytes`, not copies. */
-export function parseSegments(bytes: Uint8Array): Segment[] {
-  const segments: Segment[] = [];
+export function parseSegmentSpans(bytes: Uint8Array): SegmentSpan[] {
+  const spans: SegmentSpan[] = [];
   let elements: Element[] = [];
   let members: Member[] = [];
   let segmentOffset = 0;
@@ -75,7 +80,7 @@ export function parseSegments(bytes: Uint8Array): Segment[] {
       members = [];
     }
     if (delimiter === SEGMENT_TERMINATOR) {
-      segments.push(buildSegment(elements, endOffset));
+      spans.push({ segment: buildSegment(elements, endOffset), startOffset: segmentOffset });
       elements = [];
       segmentOffset = offset;
     }
@@ -84,5 +89,9 @@ export function parseSegments(bytes: Uint8Array): Segment[] {
   if (latin1toString(bytes.subarray(segmentOffset)).trim() !== '') {
     throw createSyntaxError(`segment at offset ${segmentOffset} is not terminated`);
   }
-  return segments;
+  return spans;
+}
+
+export function parseSegments(bytes: Uint8Array): Segment[] {
+  return parseSegmentSpans(bytes).map(span => span.segment);
 }

@@ -1,78 +1,33 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
-import { ListCard } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconButton } from '../../components/common/IconButton';
+import { OptionSheet } from '../../components/common/OptionSheet';
 import { Screen } from '../../components/common/Screen';
-import { AccountSelection } from '../../components/logins/AccountSelection';
+import { ChipCardForm } from '../../components/keys/ChipCardForm';
+import { KeyFileForm } from '../../components/keys/KeyFileForm';
+import { NewKeyFileForm } from '../../components/keys/NewKeyFileForm';
 import { AddressSheet } from '../../components/logins/AddressSheet';
-import { BankRow } from '../../components/logins/BankRow';
-import { CredentialFields } from '../../components/logins/CredentialFields';
-import { useBankConnection } from '../../hooks/useBankConnection';
+import { PinTanForm } from '../../components/logins/PinTanForm';
+import { useSetupMethods, type SetupMethod } from '../../components/logins/useSetupMethods';
 import { useAppContext } from '../../hooks/usePlatform';
-import type { Bank } from '../../types/bank';
 import type { ScreenProps } from '../../types/navigation';
-
-interface LoginFormProps {
-  bank: Bank;
-  address: string;
-  onEditAddress: () => void;
-}
-
-function LoginForm({ bank, address, onEditAddress }: LoginFormProps): ReactElement {
-  const { t } = useTranslation('logins');
-  const { form, connection, errorMessage, selectionRequest } = useBankConnection({
-    bankCode: bank.code,
-    bankName: bank.name,
-    address,
-  });
-
-  if (selectionRequest) {
-    return <AccountSelection bankName={bank.name} request={selectionRequest} />;
-  }
-  return (
-    <Screen
-      title={t('form.title')}
-      footer={
-        <Button
-          label={t(connection.isRunning ? 'form.connecting' : 'form.connect')}
-          isLoading={connection.isRunning}
-          onPress={connection.run}
-        />
-      }
-    >
-      <ListCard>
-        <BankRow
-          bank={bank}
-          trailing={
-            <IconButton
-              isPlain
-              icon="pencil"
-              colour="textSecondary"
-              label={t('form.changeAddress')}
-              isDisabled={connection.isRunning}
-              onPress={onEditAddress}
-            />
-          }
-        />
-      </ListCard>
-      {errorMessage !== null && (
-        <Banner tone="error" title={t('statusTitle.error')} message={errorMessage} />
-      )}
-      <CredentialFields form={form} onSubmit={connection.run} />
-    </Screen>
-  );
-}
 
 export function BankLoginScreen({ navigation, route }: ScreenProps<'BankLogin'>): ReactElement {
   const { bank } = route.params;
-  const { t } = useTranslation('logins');
+  const { t } = useTranslation(['logins', 'keys']);
   const { fintsTransport } = useAppContext();
   const [address, setAddress] = useState(bank.fintsUrl);
   const [isEditingAddress, setIsEditingAddress] = useState(false);
   const editAddress = (): void => setIsEditingAddress(true);
+  const methodOptions = useSetupMethods();
+  const [method, setMethod] = useState<SetupMethod>('pinTan');
+  const [isEditingMethod, setIsEditingMethod] = useState(false);
+  const formProps = {
+    bank,
+    method: methodOptions.find(({ value }) => value === method) ?? methodOptions[0],
+    onEditMethod: () => setIsEditingMethod(true),
+  };
 
   async function saveAddress(newAddress: string): Promise<void> {
     await fintsTransport.checkAddress(newAddress);
@@ -81,7 +36,7 @@ export function BankLoginScreen({ navigation, route }: ScreenProps<'BankLogin'>)
 
   return (
     <>
-      {address === null ? (
+      {method === 'pinTan' && address === null && (
         <Screen title={bank.name}>
           <EmptyState
             picture="landmark"
@@ -99,11 +54,28 @@ export function BankLoginScreen({ navigation, route }: ScreenProps<'BankLogin'>)
               onPress={() => navigation.navigate('OnlineBanks')}
             />
             <Button variant="text" label={t('form.enterAddress')} onPress={editAddress} />
+            <Button
+              variant="text"
+              label={t('keys:form.useKeys')}
+              onPress={formProps.onEditMethod}
+            />
           </EmptyState>
         </Screen>
-      ) : (
-        <LoginForm bank={bank} address={address} onEditAddress={editAddress} />
       )}
+      {method === 'pinTan' && address !== null && (
+        <PinTanForm {...formProps} address={address} onEditAddress={editAddress} />
+      )}
+      {method === 'chipCard' && <ChipCardForm {...formProps} />}
+      {method === 'keyFile' && <KeyFileForm {...formProps} />}
+      {method === 'newKeyFile' && <NewKeyFileForm {...formProps} />}
+      <OptionSheet
+        title={t('keys:securityMethod')}
+        options={methodOptions}
+        value={method}
+        onChange={setMethod}
+        isVisible={isEditingMethod}
+        onClose={() => setIsEditingMethod(false)}
+      />
       <AddressSheet
         address={address}
         isVisible={isEditingAddress}

@@ -13,12 +13,15 @@ import { IconTile } from '../../components/common/IconTile';
 import { QueryScreen } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { ActivationSteps } from '../../components/keys/ActivationSteps';
+import { KeySettings } from '../../components/keys/KeySettings';
 import { AccountSelection } from '../../components/logins/AccountSelection';
 import { LoginNotice } from '../../components/logins/LoginNotice';
 import { LoginSettings } from '../../components/logins/LoginSettings';
 import { LoginStatusBadge } from '../../components/logins/LoginStatusBadge';
 import { ConsentSettings } from '../../components/onlineService/ConsentSettings';
 import { useAccountSelection } from '../../hooks/useAccountSelection';
+import type { Action } from '../../hooks/useAction';
 import { useBankAction, useBankRefresh } from '../../hooks/useBankRefresh';
 import { useConfirmedAction } from '../../hooks/useConfirmation';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -29,9 +32,10 @@ import { addFurtherAccounts } from '../../store/thunks/bankThunks';
 import type { ScreenProps } from '../../types/navigation';
 
 function LoginFacts({ login }: { login: LoginSummary }): ReactElement {
-  const { t } = useTranslation('logins');
+  const { t } = useTranslation(['logins', 'keys']);
   const { formatDateTime } = useFormatters();
-  const { lastSyncAt } = login;
+  const { lastSyncAt, keyAccess } = login;
+  const methodName = t(keyAccess?.card ? 'keys:methods.chipCard' : 'keys:methods.keyFile');
   return (
     <DetailList
       details={[
@@ -41,6 +45,11 @@ function LoginFacts({ login }: { login: LoginSummary }): ReactElement {
           label: t('detail.bankCode'),
           value: login.securityMethod === 'consent' ? null : login.bankCode,
           isMonospaced: true,
+        },
+        {
+          label: t('keys:securityMethod'),
+          value:
+            keyAccess && `${methodName} · ${keyAccess.profile.method}-${keyAccess.profile.version}`,
         },
         {
           label: t('detail.lastUpdated'),
@@ -58,9 +67,7 @@ function RemoveLoginButton({ login }: { login: LoginSummary }): ReactElement {
   const removal = useConfirmedAction(
     {
       title: t('detail.removeTitle', { bankName: login.bankName }),
-      message: t(
-        login.securityMethod === 'consent' ? 'detail.removeConsentMessage' : 'detail.removeMessage',
-      ),
+      message: t(`detail.removeMessages.${login.securityMethod}`),
       confirmLabel: t('detail.removeConfirm'),
       isDestructive: true,
     },
@@ -79,6 +86,48 @@ function RemoveLoginButton({ login }: { login: LoginSummary }): ReactElement {
   );
 }
 
+function LoginHeadline({ login }: { login: LoginSummary }): ReactElement {
+  return (
+    <Headline>
+      <IconTile icon="landmark" size={56} />
+      <AppText variant="title" isCentred>
+        {login.bankName}
+      </AppText>
+      <View>
+        <LoginStatusBadge status={login.status} />
+      </View>
+    </Headline>
+  );
+}
+
+function PendingLogin({
+  login,
+  activationCheck,
+}: {
+  login: LoginSummary;
+  activationCheck: Action;
+}): ReactElement {
+  const { t } = useTranslation(['logins', 'keys']);
+  return (
+    <Screen
+      title={t('detail.title')}
+      footer={
+        <Button
+          label={t('keys:activation.check')}
+          isLoading={activationCheck.isRunning}
+          onPress={activationCheck.run}
+        />
+      }
+    >
+      <LoginHeadline login={login} />
+      <ActivationSteps login={login} />
+      <LoginFacts login={login} />
+      <KeySettings login={login} />
+      <RemoveLoginButton login={login} />
+    </Screen>
+  );
+}
+
 function LoginDetail({ login }: { login: LoginSummary }): ReactElement {
   const { t } = useTranslation('logins');
   const { navigate } = useNavigation();
@@ -94,6 +143,9 @@ function LoginDetail({ login }: { login: LoginSummary }): ReactElement {
   if (request) {
     return <AccountSelection bankName={login.bankName} request={request} />;
   }
+  if (login.status === 'awaitingActivation') {
+    return <PendingLogin login={login} activationCheck={accountAddition} />;
+  }
   return (
     <Screen
       title={t('detail.title')}
@@ -106,15 +158,7 @@ function LoginDetail({ login }: { login: LoginSummary }): ReactElement {
         />
       }
     >
-      <Headline>
-        <IconTile icon="landmark" size={56} />
-        <AppText variant="title" isCentred>
-          {login.bankName}
-        </AppText>
-        <View>
-          <LoginStatusBadge status={login.status} />
-        </View>
-      </Headline>
+      <LoginHeadline login={login} />
       <LoginNotice login={login} />
       <LoginFacts login={login} />
       {login.consentValidUntil === null ? (
@@ -122,6 +166,7 @@ function LoginDetail({ login }: { login: LoginSummary }): ReactElement {
       ) : (
         <ConsentSettings login={login} validUntil={login.consentValidUntil} />
       )}
+      {login.keyAccess && <KeySettings login={login} />}
       <Section title={t('detail.accounts')}>
         {login.accounts.length > 0 && (
           <ListCard>

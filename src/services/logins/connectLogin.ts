@@ -23,7 +23,7 @@ import { runInDialog, runLoginDialog, type DialogContext, type DialogWork } from
 /** Banks drop an idle dialog after a few minutes. */
 const MAX_IDLE_MS = 90_000;
 
-type ConnectContext = DialogContext & Pick<UnlockedContext, 'bankDirectory'>;
+export type ConnectContext = DialogContext & Pick<UnlockedContext, 'bankDirectory'>;
 
 export type LoginRequest = PinEntry &
   Pick<LoginDetails, 'bankCode' | 'bankName' | 'address' | 'userId' | 'customerId'>;
@@ -67,6 +67,8 @@ export function buildLogin({ pin, shouldSavePin, ...details }: LoginRequest): Lo
     securityMethod: 'pinTan',
     pin: shouldSavePin ? pin : null,
     keyFileRef: null,
+    keyAccess: null,
+    signatureCounter: 0,
     clientState: createClientState(details),
     status: 'ok',
     lastError: null,
@@ -96,7 +98,10 @@ export async function connectLogin(
   const options = { ...connectOptions, pinEntry: { pin, shouldSavePin } };
   const storedLogin = (await listLogins(context.database)).find(
     login =>
-      login.bankCode === bankCode && login.userId === userId && login.customerId === customerId,
+      login.securityMethod === 'pinTan' &&
+      login.bankCode === bankCode &&
+      login.userId === userId &&
+      login.customerId === customerId,
   );
   if (storedLogin) {
     await updateLogin(context.database, storedLogin.id, { address });

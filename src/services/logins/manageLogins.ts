@@ -11,11 +11,13 @@ import type { ErrorDescriptor } from '../../domain/errors';
 import { findSelectedTanMethod } from '../../fints/dialog/clientState';
 import { isSameAccount } from '../../fints/dialog/userParameters';
 import type { Account } from '../../types/account';
+import type { KeyAccess } from '../../types/keys';
 import type { LoginDetails } from '../../types/login';
 import type { IsoDate } from '../../types/primitives';
 import { summariseConsent } from '../onlineService/consents';
+import { selectTransport } from './createSession';
 import { getAccountReference } from './discoverAccounts';
-import { getClientState, requestPin, runInDialog, type DialogContext } from './runInDialog';
+import { getClientState, runInDialog, type DialogContext } from './runInDialog';
 
 /** A login as the screens see it: without its PIN. */
 export interface LoginSummary extends LoginDetails {
@@ -23,6 +25,7 @@ export interface LoginSummary extends LoginDetails {
   tanMethodName: string | null;
   tanMediumName: string | null;
   lastError: ErrorDescriptor | null;
+  keyAccess: KeyAccess | null;
   /** Set for a login of the online service. */
   consentValidUntil: IsoDate | null;
   accounts: Account[];
@@ -44,6 +47,7 @@ async function summariseLogin(
     securityMethod: login.securityMethod,
     ...(await summariseConsent(database, login)),
     lastError: login.lastError,
+    keyAccess: login.keyAccess,
     lastSyncAt: login.lastSyncAt,
     isAutoRefreshEnabled: login.isAutoRefreshEnabled,
     hasSavedPin: login.pin !== null,
@@ -60,9 +64,8 @@ export async function listLoginSummaries(database: Database): Promise<LoginSumma
 }
 
 /** Asks for the PIN and tries it once. This is the only way to use a locked login again. */
-export async function reenterPin(context: DialogContext, loginId: string): Promise<void> {
-  const pinEntry = await requestPin(context, await getLogin(context.database, loginId));
-  await runInDialog(context, loginId, async () => {}, { pinEntry });
+export function reenterPin(context: DialogContext, loginId: string): Promise<void> {
+  return runInDialog(context, loginId, async () => {}, { shouldRequestPin: true });
 }
 
 /** Asks for the TAN method and medium, and keeps them if a login with them succeeds. */
@@ -83,7 +86,8 @@ export async function changeAddress(
   loginId: string,
   address: string,
 ): Promise<void> {
-  await context.fintsTransport.checkAddress(address);
+  const { securityMethod } = await getLogin(context.database, loginId);
+  await selectTransport(context, { address, securityMethod }).checkAddress(address);
   await updateLogin(context.database, loginId, { address });
 }
 
@@ -93,13 +97,17 @@ function hasAccess(login: Login, account: Account): boolean {
   );
 }
 
-/** The login's accounts remain. A joint account moves to another login that has access to it. */
+/**
+ * Deletes the login and its key file. Its accounts remain, and a joint account moves to another
+ * login that has access to it.
+ */
 export function removeLogin(
-  { database, loginMutex }: DialogContext,
+  { database, fileStore, loginMutex }: DialogContext,
   loginId: string,
 ): Promise<void> {
-  return loginMutex.runExclusively(loginId, () =>
-    database.runAtomically(async scope => {
+  return loginMutex.runExclusively(loginId, async () => {
+    const { keyFileRef } = await getLogin(database, loginId);
+    await database.runAtomically(async scope => {
       const accounts = (await listAccounts(scope)).filter(account => account.loginId === loginId);
       await deleteLogin(scope, loginId);
       const otherLogins = await listLogins(scope);
@@ -107,6 +115,9 @@ export function removeLogin(
         const successor = otherLogins.find(login => hasAccess(login, account));
         await updateAccount(scope, account.id, { loginId: successor?.id ?? null });
       }
-    }),
-  );
+    });
+    if (keyFileRef !== null) {
+      await fileStore.remove(keyFileRef);
+    }
+  });
 }

@@ -91,6 +91,6 @@ export async function submitOrder(
     context,
     account.loginId,
     dialog => submitInDialog(context, dialog, { ...options, order, account }),
-    { summaryRows: options.summaryRows },
+    { summaryRows: options.summaryRows, sendsOrder: true },
   );
 }

@@ -19,7 +19,7 @@ import type { SyncResult } from '../../services/sync/syncLogin';
 import { baseApi } from '../api/baseApi';
 import { clearRefresh, setRefresh } from '../slices/refreshSlice';
 
-type SelectAccounts = ConnectOptions['selectAccounts'];
+export type SelectAccounts = ConnectOptions['selectAccounts'];
 
 function publishRefresh(dispatch: AppDispatch, refresh: BankRefresh): void {
   const isAborted =
@@ -46,7 +46,7 @@ export function refreshBanks(options: { loginId?: string; isAutomatic?: boolean 
 }
 
 /** Resolves once the accounts are stored. Their first fetch continues as a refresh. */
-function runConnection(
+export function runConnection(
   connect: (context: UnlockedContext, options: ConnectOptions) => Promise<SyncResult>,
   selectAccounts: SelectAccounts,
 ): AppThunk {
