@@ -3,7 +3,7 @@ const phoneConfig = require('../../metro.config');
 
 /** Large directories that no browser bundle imports. Watching them delays the start. */
 const UNUSED_DIRECTORIES = [
-  /node_modules\/(@?firebase|@fawazahmed0|@?jest[^/]*|@testing-library|@types|@typescript-eslint|eslint[^/]*|pdf-lib)(\/|$)/,
+  /node_modules\/(@?firebase|@fawazahmed0|@?jest[^/]*|@testing-library|@types|@typescript-eslint|eslint[^/]*)(\/|$)/,
   /node_modules\/(@[^/]+\/)?[^/]+\/(android|apple|cpp|ios|windows|Common|React|ReactAndroid|ReactCommon)(\/|$)/,
   /\.(d\.ts|map)$/,
 ];
