@@ -9,7 +9,7 @@ export interface BrowserFile {
 /** Presses the button that opens the file picker, and picks `file`. */
 export async function chooseFile(
   { page, pressButton }: AppPage,
-  buttonName: string,
+  buttonName: string | RegExp,
   { name, content }: BrowserFile,
 ): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(buttonName)]);

@@ -32,6 +32,7 @@ import { OrdersScreen } from '../screens/payments/OrdersScreen';
 import { PaymentFormScreen } from '../screens/payments/PaymentFormScreen';
 import { PaymentResultScreen } from '../screens/payments/PaymentResultScreen';
 import { PaymentReviewScreen } from '../screens/payments/PaymentReviewScreen';
+import { AdvisorOrdersScreen } from '../screens/payments/AdvisorOrdersScreen';
 import { PlannedPaymentsScreen } from '../screens/payments/PlannedPaymentsScreen';
 import { ReceiveMoneyScreen } from '../screens/payments/ReceiveMoneyScreen';
 import { ScanGiroCodeScreen } from '../screens/payments/ScanGiroCodeScreen';
@@ -95,6 +96,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="PaymentReview" component={PaymentReviewScreen} />
       <Stack.Screen name="PaymentResult" component={PaymentResultScreen} />
       <Stack.Screen name="Orders" component={OrdersScreen} />
+      <Stack.Screen name="AdvisorOrders" component={AdvisorOrdersScreen} />
       <Stack.Screen name="PlannedPayments" component={PlannedPaymentsScreen} />
       <Stack.Screen name="ScanGiroCode" component={ScanGiroCodeScreen} />
       <Stack.Screen name="ReceiveMoney" component={ReceiveMoneyScreen} />

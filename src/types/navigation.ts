@@ -84,6 +84,7 @@ export type AppStackParameters = {
   PaymentReview: { orderId: string; isAboveForm?: boolean };
   PaymentResult: { orderId: string };
   Orders: undefined;
+  AdvisorOrders: undefined;
   PlannedPayments: { kind: PlannedKind };
   ScanGiroCode: { template: PaymentTemplate } | undefined;
   ReceiveMoney: { accountId: string };

@@ -1,3 +1,4 @@
+import type { AdvisorFile } from './advisorFile';
 import type {
   DebitDocumentOrder,
   DebitTerms,
@@ -42,6 +43,8 @@ export interface OrderPayloads {
   standingChange: ItemsPayload & { schedule: Schedule; target: StandingOrder };
   standingDeletion: ItemsPayload & { schedule: Schedule; target: StandingOrder };
   scheduledCancellation: ItemsPayload & { target: ScheduledTransfer };
+  /** `items` is empty: the bank discloses only the totals of a file. */
+  advisorApproval: ItemsPayload & { file: AdvisorFile };
 }
 
 export type OrderKind = keyof OrderPayloads;
@@ -61,7 +64,7 @@ export type OrderContent<Kind extends OrderKind = OrderKind> = {
 
 export interface OrderTotals extends Money {
   itemCount: number;
-  /** That of the first item. */
+  /** That of the first item, or the submitter of an advisor file. */
   counterpartyName: string;
 }
 

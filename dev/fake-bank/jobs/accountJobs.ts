@@ -60,7 +60,7 @@ export const ACCOUNT_JOBS: Job[] = [
   },
   {
     code: 'HKSAL',
-    versions: { musterbank: [7], nordbank: [5], buergerbank: [6, 7] },
+    versions: { musterbank: [6, 7], nordbank: [5], buergerbank: [6, 7] },
     accountKinds: IBAN_ACCOUNT_KINDS,
     tanPolicy: 'none',
     execute: answerBalance,

@@ -1,5 +1,6 @@
 import type { BankProfile } from '../bankProfiles';
 import { ACCOUNT_JOBS } from './accountJobs';
+import { ADVISOR_JOBS } from './advisorJobs';
 import { CARD_JOBS } from './cardJobs';
 import { DEBIT_JOBS } from './debitJobs';
 import { DEPOT_JOBS } from './depotJobs';
@@ -18,6 +19,7 @@ const JOBS: Job[] = [
   ...HELD_ORDER_JOBS,
   ...DEBIT_JOBS,
   ...STATEMENT_JOBS,
+  ...ADVISOR_JOBS,
 ];
 
 export function listJobs(bank: BankProfile): Job[] {

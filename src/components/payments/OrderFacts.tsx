@@ -83,14 +83,17 @@ function useForecastDetails({
 export function OrderFacts({ detail }: { detail: OrderDetail }): ReactElement {
   const { order, account, flow } = detail;
   const { payload, executeOn, submittedAt } = order;
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation(['payments', 'advisor']);
   const { formatDate, formatDateTime } = useFormatters();
+  const file = 'file' in payload ? payload.file : null;
   return (
     <DetailList
       details={[
         { label: t('fields.kind'), value: t(`kinds.${order.kind}`) },
+        { label: t('advisor:submitter'), value: file?.submitterName },
+        { label: t('fields.content'), value: file && t(`advisor:kinds.${file.kind}`) },
         {
-          label: t(flow === 'incoming' ? 'fields.to' : 'fields.from'),
+          label: t(flow === 'incoming' || file?.kind === 'debits' ? 'fields.to' : 'fields.from'),
           value: [account.name, account.bankName].filter(Boolean).join(' · '),
         },
         ...useItemDetails(payload.items.length === 1 ? payload.items[0] : undefined),

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasSingleCounterparty } from '../../domain/payments/orders';
 import { useOrderTexts } from '../../hooks/payments/useOrderTexts';
 import type { OrderDetail } from '../../services/payments/loadOrderDetail';
 import { AmountText } from '../common/AmountText';
@@ -22,7 +23,7 @@ export function OrderHeadline({
         isHidden={order.status === 'draft' ? false : undefined}
       />
       <AppText variant="caption" colour="textSecondary" isCentred>
-        {order.itemCount === 1
+        {hasSingleCounterparty(order)
           ? t(flow === 'incoming' ? 'review.from' : 'review.to', { name: title })
           : title}
       </AppText>

@@ -46,7 +46,8 @@ export function ReviewActions({
     return <PayeeDecision question={submission.payeeQuestion} />;
   }
   const isDeletion = order.kind === 'standingDeletion' || order.kind === 'scheduledCancellation';
-  const sendLabel = t(isDeletion ? 'review.sendDeletion' : 'review.send');
+  const sendKey = order.kind === 'advisorApproval' ? 'review.approve' : 'review.send';
+  const sendLabel = t(isDeletion ? 'review.sendDeletion' : sendKey);
   return (
     <>
       {isOffline && (

@@ -15,6 +15,7 @@ export const ORDER_TILES: Record<OrderKind, { icon: IconName; tint: string }> = 
   standingChange: { icon: 'pencil', tint: PALETTE.violet },
   standingDeletion: { icon: 'trash-2', tint: PALETTE.grey },
   scheduledCancellation: { icon: 'trash-2', tint: PALETTE.grey },
+  advisorApproval: { icon: 'briefcase', tint: PALETTE.amber },
 };
 
 export const STATUS_APPEARANCES: Record<OrderStatus, { icon: IconName; tone: Tone }> = {

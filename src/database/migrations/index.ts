@@ -8,6 +8,7 @@ import { CREATE_CONTRACTS } from './007-contracts';
 import { CREATE_STATEMENTS } from './008-statements';
 import { CREATE_ADD_ONS } from './009-add-ons';
 import { ADD_KEY_ACCESS } from './010-keys';
+import { CREATE_ADVISOR_LISTS } from './011-advisor-lists';
 
 /**
  * The statements of each migration. `PRAGMA user_version` counts those that were applied.
@@ -24,4 +25,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_STATEMENTS,
   CREATE_ADD_ONS,
   ADD_KEY_ACCESS,
+  CREATE_ADVISOR_LISTS,
 ];

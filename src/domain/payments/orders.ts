@@ -39,6 +39,11 @@ export function findImmediateKind(
   return IMMEDIATE_KINDS.find(kind => kind === order.kind && order.executeOn === null);
 }
 
+/** An advisor file names its submitter, who is not the counterparty. */
+export function hasSingleCounterparty({ kind, itemCount }: OrderSummary): boolean {
+  return itemCount === 1 && kind !== 'advisorApproval';
+}
+
 export function summariseItems({ items }: ItemsPayload): OrderTotals {
   return {
     itemCount: items.length,

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KontorError } from '../../domain/errors';
+import { hasSingleCounterparty } from '../../domain/payments/orders';
 import type { OrderDetail } from '../../services/payments/loadOrderDetail';
 import { useCopyOrderMutation, useExportOrderMutation } from '../../store/api/paymentsApi';
 import { submitPayment } from '../../store/thunks/paymentThunks';
@@ -61,7 +62,7 @@ export function useOrderSubmission({ order, flow, requiresExport }: OrderDetail)
         isMonospaced: true,
       },
       {
-        label: order.itemCount === 1 ? partyLabel : t('fields.content'),
+        label: hasSingleCounterparty(order) ? partyLabel : t('fields.content'),
         value: getOrderTitle(order),
       },
     ];

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { hasSingleCounterparty } from '../../domain/payments/orders';
 import { LAST_DAY_OF_MONTH } from '../../domain/payments/schedules';
-import type { OrderTotals } from '../../types/paymentOrder';
+import type { OrderSummary } from '../../types/paymentOrder';
 import type { Schedule } from '../../types/plannedPayment';
 
 const MONTH_INTERVAL_NAMES = new Map([
@@ -12,7 +13,7 @@ const MONTH_INTERVAL_NAMES = new Map([
 
 export interface OrderTexts {
   /** The counterparty's name, or the number of payments in a batch. */
-  getOrderTitle(order: OrderTotals): string;
+  getOrderTitle(order: OrderSummary): string;
   formatInterval(schedule: Pick<Schedule, 'unit' | 'interval'>): string;
   formatMonthDay(executionDay: number): string;
 }
@@ -20,8 +21,10 @@ export interface OrderTexts {
 export function useOrderTexts(): OrderTexts {
   const { t } = useTranslation('payments');
   return {
-    getOrderTitle: ({ itemCount, counterpartyName }) =>
-      itemCount === 1 ? counterpartyName : t('paymentCount', { count: itemCount }),
+    getOrderTitle: order =>
+      hasSingleCounterparty(order)
+        ? order.counterpartyName
+        : t('paymentCount', { count: order.itemCount }),
     formatInterval({ unit, interval }) {
       if (unit === 'week') {
         return t('intervals.weeks', { count: interval });

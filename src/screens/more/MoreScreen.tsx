@@ -22,6 +22,7 @@ export function MoreScreen(): ReactElement {
     'settings',
     'files',
     'debits',
+    'advisor',
     'store',
   ]);
   const { navigate } = useNavigation();
@@ -54,6 +55,11 @@ export function MoreScreen(): ReactElement {
             {...ORDER_TILES.scheduled}
             title={t('payments:planned.scheduled.title')}
             onPress={() => navigate('PlannedPayments', { kind: 'scheduled' })}
+          />
+          <ListRow
+            {...ORDER_TILES.advisorApproval}
+            title={t('advisor:title')}
+            onPress={() => navigate('AdvisorOrders')}
           />
           <ListRow
             icon="file-up"

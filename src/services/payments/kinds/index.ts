@@ -1,4 +1,5 @@
 import type { OrderKind } from '../../../types/paymentOrder';
+import { ADVISOR_APPROVAL_KIND } from '../../advisor/advisorKind';
 import { BATCH_DEBIT_KIND, DEBIT_KIND } from '../../debits/debitKind';
 import type { OrderKindDefinition } from './orderKind';
 import {
@@ -29,6 +30,7 @@ const KIND_DEFINITIONS: { [Kind in OrderKind]: OrderKindDefinition<Kind> } = {
   standingChange: STANDING_CHANGE_KIND,
   standingDeletion: STANDING_DELETION_KIND,
   scheduledCancellation: SCHEDULED_CANCELLATION_KIND,
+  advisorApproval: ADVISOR_APPROVAL_KIND,
 };
 
 export const ORDER_KINDS = Object.keys(KIND_DEFINITIONS) as OrderKind[];

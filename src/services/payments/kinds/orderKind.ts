@@ -10,7 +10,7 @@ import type { PlannedKind, PlannedPayment } from '../../../types/plannedPayment'
 import type { IsoDate, Timestamp } from '../../../types/primitives';
 import type { EntitlementContext } from '../../purchases/entitlements';
 
-/** Which way an order moves money. `none` is for one that changes or deletes an earlier order. */
+/** Which way an order moves money. `none` is for one that approves, changes or deletes an earlier order. */
 export type MoneyDirection = 'outgoing' | 'incoming' | 'none';
 
 export interface PreparationContext {
