@@ -8,7 +8,7 @@ const crypto = createNodeKeyCryptography(nodeCrypto);
 const PASSWORD = 'Schlüssel!';
 const LOGIN = {
   bankCode: '99990003',
-  bankName: 'Bürgerbank',
+  bankName: 'Lindental',
   address: 'bank.invalid',
   userId: 'anna',
   customerId: 'club',
@@ -41,6 +41,17 @@ describe('readKeyFile', () => {
     await expect(readKeyFile(crypto, content, PASSWORD)).rejects.toMatchObject({
       code: 'keys.wrongPassword',
     });
+  });
+});
+
+describe('writeKeyFile', () => {
+  it('spells out the umlauts in the bank name', async () => {
+    const content = await writeKeyFile(crypto, [{ ...LOGIN, bankName: 'Bürgerbank' }], {
+      password: PASSWORD,
+      createdAt: 0,
+    });
+
+    expect(Buffer.from(content).includes('Buergerbank')).toBe(true);
   });
 });
 

@@ -2,6 +2,7 @@ import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import moment from 'moment';
 import { decodeKeyMember, encodeInteger, getExponent, getModulus } from '../../domain/rsaKeys';
+import { transliteratePurpose } from '../../domain/sepaText';
 import { BLOCK_BYTE_COUNTS, type KeyCryptography } from '../../platform/keyCryptography';
 import type { KeyPurpose, RsaPrivateKey } from '../../types/keys';
 import type { Timestamp } from '../../types/primitives';
@@ -91,7 +92,8 @@ function writeLoginDetails(login: KeyFileLogin): Uint8Array {
   return writeRecord(TAGS.loginDetails, [
     writeText(GERMANY_COUNTRY_CODE, TEXT_LENGTHS.country),
     writeText(login.bankCode, TEXT_LENGTHS.identifier),
-    writeText(login.bankName, TEXT_LENGTHS.bankName),
+    // hbci4java reports a wrong password for a file with an umlaut in this field.
+    writeText(transliteratePurpose(login.bankName), TEXT_LENGTHS.bankName),
     writeText(login.userId, TEXT_LENGTHS.identifier),
     writeText(login.customerId ?? '', TEXT_LENGTHS.identifier),
     writeText(UNASSIGNED_SYSTEM_ID, TEXT_LENGTHS.identifier),
