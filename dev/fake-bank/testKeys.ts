@@ -2,7 +2,7 @@ import { writeKeyFile } from '../../src/formats/keyFile/writeKeyFile';
 import type { KeyCryptography } from '../../src/platform/keyCryptography';
 import type { KeyPurpose, RsaPrivateKey, UserKeys } from '../../src/types/keys';
 import { BANK_PROFILES } from './bankProfiles';
-import testKeys from './testKeys.json';
+import testKeys from './data/rsaKeys.json';
 
 type KeyPair = Record<KeyPurpose, RsaPrivateKey>;
 

@@ -13,7 +13,8 @@ module.exports = mergeConfig(phoneConfig, {
     blockList: [...phoneConfig.resolver.blockList, ...UNUSED_DIRECTORIES],
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
-    unstable_conditionNames: ['browser'],
+    // Without `module`, the tslib of pdf-lib resolves to a wrapper that works only in Node.
+    unstable_conditionNames: ['browser', 'module'],
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
         { ...context, preferNativePlatform: false },
