@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@op-engineering',
   '@reduxjs',
   '@shopify/flash-list',
+  'bigint-mod-arith',
   'immer',
   'lucide-react-native',
   'nanoid',
@@ -45,6 +46,8 @@ const nodeProject = {
 };
 
 module.exports = {
+  // Each test file leaves a WebAssembly instance behind, so workers are restarted.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
   projects: [
     {

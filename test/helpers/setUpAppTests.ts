@@ -16,4 +16,7 @@ beforeEach(() => {
 
 // ActionSheet does not cancel the timer of its closing animation when it unmounts.
 const SHEET_ANIMATION_MS = 200;
-afterAll(() => new Promise(resolve => setTimeout(resolve, SHEET_ANIMATION_MS)));
+afterAll(() => {
+  jest.useRealTimers();
+  return new Promise(resolve => setTimeout(resolve, SHEET_ANIMATION_MS));
+});

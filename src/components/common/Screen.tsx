@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, TAB_BAR_CLEARANCE } from '../../constants/layout';
 import { createStyleHook } from '../../hooks/useTheme';
@@ -44,14 +45,14 @@ export function Screen({
       {hasOwnScrolling ? (
         <View style={styles.body}>{children}</View>
       ) : (
-        <ScrollView
+        <Animated.ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}
         >
           {children}
-        </ScrollView>
+        </Animated.ScrollView>
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>

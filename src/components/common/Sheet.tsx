@@ -70,6 +70,9 @@ export function Sheet({
     }
   }, [isVisible, onClose, onHidden, phase]);
 
+  // A second tap during the closing animation must not act again.
+  const isInert = phase === 'hiding';
+
   return (
     <ActionSheet
       ref={sheetRef}
@@ -83,18 +86,24 @@ export function Sheet({
       indicatorStyle={styles.indicator}
       onClose={() => setPhase(current => (current === 'shown' ? 'dismissed' : 'closed'))}
     >
-      <View style={styles.header}>
-        {title !== undefined && (
-          <AppText role="heading" variant="heading" isCentred>
-            {title}
-          </AppText>
-        )}
-        {header}
+      <View
+        aria-hidden={isInert}
+        collapsable={false}
+        style={[styles.body, isInert && styles.inert]}
+      >
+        <View style={styles.header}>
+          {title !== undefined && (
+            <AppText role="heading" variant="heading" isCentred>
+              {title}
+            </AppText>
+          )}
+          {header}
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </ActionSheet>
   );
 }
@@ -107,6 +116,8 @@ const useStyles = createStyleHook(colours =>
       backgroundColor: colours.surface,
     },
     indicator: { width: 40, height: 4, marginTop: 10, backgroundColor: colours.border },
+    body: { flexShrink: 1 },
+    inert: { pointerEvents: 'none' },
     header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8, gap: 12 },
     content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12, gap: 12 },
     footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12, gap: 8 },

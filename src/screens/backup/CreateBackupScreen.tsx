@@ -9,8 +9,8 @@ import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { NewPasswordFields } from '../../components/unlock/NewPasswordFields';
 import { PALETTE } from '../../constants/colours';
-import { MIN_PASSWORD_LENGTH } from '../../constants/security';
 import { hasErrorCode } from '../../domain/errors';
 import { useLastBackupText } from '../../hooks/files/useLastBackupText';
 import { useProgress } from '../../hooks/files/useProgress';
@@ -116,26 +116,7 @@ export function CreateBackupScreen({ navigation }: ScreenProps<'CreateBackup'>):
           onChange={isOn => form.setValue('hasOwnPassword', isOn)}
         />
       </ListCard>
-      {form.watch('hasOwnPassword') && (
-        <>
-          <FormTextField
-            form={form}
-            name="password"
-            nextName="repetition"
-            isSecret
-            autoComplete="new-password"
-            label={t('password')}
-            hint={t('unlock:create.hint', { minimumLength: MIN_PASSWORD_LENGTH })}
-          />
-          <FormTextField
-            form={form}
-            name="repetition"
-            isSecret
-            autoComplete="new-password"
-            label={t('unlock:create.repetition')}
-          />
-        </>
-      )}
+      {form.watch('hasOwnPassword') && <NewPasswordFields form={form} label={t('password')} />}
       <Banner
         tone="warning"
         icon="shield"

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Banner } from '../../components/common/Banner';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { MIN_PASSWORD_LENGTH } from '../../constants/security';
+import { NewPasswordFields } from '../../components/unlock/NewPasswordFields';
 import { showSuccessToast, useAction } from '../../hooks/useAction';
 import { useBiometrics } from '../../hooks/useBiometrics';
 import { useNewPasswordShape } from '../../hooks/useNewPasswordShape';
@@ -61,22 +61,7 @@ export function ChangePasswordScreen(): ReactElement {
         autoComplete="current-password"
         label={t('password.current')}
       />
-      <FormTextField
-        form={form}
-        name="password"
-        nextName="repetition"
-        isSecret
-        autoComplete="new-password"
-        label={t('password.new')}
-        hint={t('unlock:create.hint', { minimumLength: MIN_PASSWORD_LENGTH })}
-      />
-      <FormTextField
-        form={form}
-        name="repetition"
-        isSecret
-        autoComplete="new-password"
-        label={t('unlock:create.repetition')}
-      />
+      <NewPasswordFields form={form} label={t('password.new')} />
       <Banner
         tone="warning"
         icon="key-round"

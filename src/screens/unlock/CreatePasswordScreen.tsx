@@ -7,9 +7,8 @@ import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { SwitchRow } from '../../components/common/SwitchRow';
-import { FormTextField } from '../../components/forms/FormTextField';
 import { getBiometryIcon } from '../../components/unlock/biometryIcon';
-import { MIN_PASSWORD_LENGTH } from '../../constants/security';
+import { NewPasswordFields } from '../../components/unlock/NewPasswordFields';
 import { useAction } from '../../hooks/useAction';
 import { useBiometrics } from '../../hooks/useBiometrics';
 import { useLanguage } from '../../hooks/useFormatters';
@@ -46,23 +45,7 @@ export function CreatePasswordScreen(): ReactElement {
       }
     >
       <AppText colour="textSecondary">{t('create.message')}</AppText>
-      <FormTextField
-        form={form}
-        name="password"
-        nextName="repetition"
-        isSecret
-        autoFocus
-        autoComplete="new-password"
-        label={t('password')}
-        hint={t('create.hint', { minimumLength: MIN_PASSWORD_LENGTH })}
-      />
-      <FormTextField
-        form={form}
-        name="repetition"
-        isSecret
-        autoComplete="new-password"
-        label={t('create.repetition')}
-      />
+      <NewPasswordFields form={form} label={t('password')} autoFocus />
       {biometrics && (
         <ListCard>
           <SwitchRow
