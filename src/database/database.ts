@@ -16,9 +16,14 @@ export interface OpenDatabase extends Database {
   close(): Promise<void>;
 }
 
-function translateSqlError(error: unknown): never {
+const STORAGE_FAILURE_PATTERN = /disk I\/O error|unable to open database file/;
+
+export function translateSqlError(error: unknown): never {
   if (String(error).includes('disk is full')) {
     throw new KontorError('common.storageFull', 'SQLITE_FULL');
+  }
+  if (STORAGE_FAILURE_PATTERN.test(String(error))) {
+    throw new KontorError('common.storageFailed', 'SQLITE_IOERR or SQLITE_CANTOPEN');
   }
   throw error;
 }

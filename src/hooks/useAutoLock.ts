@@ -8,6 +8,8 @@ const CHECK_INTERVAL_MS = 1000;
 
 /** In the foreground the user needs time to read, however short the chosen delay is. */
 const MIN_FOREGROUND_SECONDS = 120;
+/** Timers stop in the background, so a suspension that began before would otherwise never end. */
+const MAX_SUSPENSION_SECONDS = 600;
 
 /**
  * Locks the app after the chosen delay without activity. Returns a responder handler that records
@@ -26,17 +28,18 @@ export function useAutoLock(): () => false {
     function lockIfIdle(): void {
       // A picker's result can arrive before the app is reported active, so the check after a
       // suspension still counts as activity.
-      if (wasSuspended || session.isAutoLockSuspended()) {
-        wasSuspended = session.isAutoLockSuspended();
-        lastActivityRef.current = clock.getTimestamp();
-        return;
-      }
-      const limitSeconds = isInBackground
-        ? delaySeconds
-        : Math.max(delaySeconds, MIN_FOREGROUND_SECONDS);
+      const isSuspended = wasSuspended || session.isAutoLockSuspended();
+      wasSuspended = session.isAutoLockSuspended();
+      const minimumSeconds = isInBackground ? 0 : MIN_FOREGROUND_SECONDS;
+      const limitSeconds = Math.max(
+        delaySeconds,
+        isSuspended ? MAX_SUSPENSION_SECONDS : minimumSeconds,
+      );
       // The magnitude also catches a clock that was set back.
       if (Math.abs(clock.getTimestamp() - lastActivityRef.current) >= limitSeconds * 1000) {
         dispatch(lockApp());
+      } else if (isSuspended) {
+        lastActivityRef.current = clock.getTimestamp();
       }
     }
 

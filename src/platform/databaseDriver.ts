@@ -4,7 +4,7 @@ export type SqlRow = Record<string, SqlValue>;
 export interface DatabaseConnection {
   /** Runs one statement with positional parameters. Rejects with SQLite's own message. */
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
-  /** Re-encrypts the file with the raw 32-byte `key` in one SQL transaction. */
+  /** Re-encrypts the file with the raw 32-byte `key`, all or nothing. A driver can fail silently. */
   changeKey(key: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }

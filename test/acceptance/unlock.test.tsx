@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { answerPrompts, connectFakeLogin, createBankContext } from '../helpers/bankContext';
 import { fillField, pressButton, renderApp, renderUnlockedApp } from '../helpers/renderApp';
 import { createTestContext, createTestServices, TEST_PASSWORD } from '../helpers/testContext';
 
@@ -102,5 +103,33 @@ describe('auto-lock', () => {
     await leaveAppFor(context, 60_000);
 
     expect(await screen.findByText('Add your first account')).toBeOnTheScreen();
+  });
+});
+
+describe('auto-lock during a bank dialog', () => {
+  const HOUR_MS = 3_600_000;
+  let context;
+
+  beforeEach(async () => {
+    const { context: bankContext, exchangeMessage } = await createBankContext();
+    context = bankContext;
+    answerPrompts(context);
+    await connectFakeLogin(context);
+    context.clock.advance(HOUR_MS);
+    exchangeMessage.mockClear().mockImplementation(() => new Promise(() => {}));
+    await renderUnlockedApp(context);
+    await waitFor(() => expect(exchangeMessage).toHaveBeenCalled());
+  });
+
+  it('waits for 6 minutes in the background', async () => {
+    await leaveAppFor(context, 360_000);
+
+    expect(screen.getByRole('tab', { name: 'Accounts' })).toBeOnTheScreen();
+  });
+
+  it('locks after an hour in the background', async () => {
+    await leaveAppFor(context, HOUR_MS);
+
+    expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   });
 });

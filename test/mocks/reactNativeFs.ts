@@ -16,6 +16,8 @@ function assertExists(path: string): void {
 
 export const mkdir = jest.fn(async () => {});
 
+export const getFSInfo = jest.fn(async () => ({ freeSpace: 2 ** 30, totalSpace: 2 ** 36 }));
+
 export const writeFile = jest.fn(async (path: string, content: string) => {
   files.set(path, content);
 });

@@ -1,4 +1,16 @@
-import { DocumentDirectoryPath, exists, mkdir, unlink } from 'react-native-fs';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import {
+  DocumentDirectoryPath,
+  exists,
+  getFSInfo,
+  mkdir,
+  unlink,
+  writeFile,
+} from 'react-native-fs';
+import { KontorError } from '../../domain/errors';
+
+/** A file system refuses writes before its free space reaches zero. */
+const RESERVED_BYTE_COUNT = 10 * 1024 * 1024;
 
 /** Holds the database and the `FileStore`. */
 export const DATA_DIRECTORY = `${DocumentDirectoryPath}/kontor`;
@@ -12,5 +24,20 @@ export function createDataDirectory(): Promise<void> {
 export async function removePath(path: string): Promise<void> {
   if (await exists(path)) {
     await unlink(path);
+  }
+}
+
+/** On iOS, react-native-fs reports every failed write as ENOENT, so the free space tells the cause. */
+export async function writeBytes(path: string, content: Uint8Array): Promise<void> {
+  try {
+    await writeFile(path, toBase64(content), 'base64');
+  } catch (error) {
+    const { freeSpace } = await getFSInfo();
+    throw freeSpace < content.length + RESERVED_BYTE_COUNT
+      ? new KontorError(
+          'common.storageFull',
+          `content has ${content.length} bytes, ${freeSpace} are free`,
+        )
+      : error;
   }
 }

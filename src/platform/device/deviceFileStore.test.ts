@@ -1,4 +1,4 @@
-import { files, mkdir, writeFile } from '../../../test/mocks/reactNativeFs';
+import { files, getFSInfo, mkdir, writeFile } from '../../../test/mocks/reactNativeFs';
 import { createDeviceFileStore } from './deviceFileStore';
 
 jest.mock('react-native-fs', () => require('../../../test/mocks/reactNativeFs'));
@@ -36,6 +36,15 @@ describe('device file store', () => {
     files.set('/documents/kontor/staging/salt', 'AQID');
 
     expect(await createDeviceFileStore().get('salt')).toEqual(NEW_CONTENT);
+  });
+
+  it('reports a full disk', async () => {
+    writeFile.mockRejectedValueOnce(new Error('ENOENT'));
+    getFSInfo.mockResolvedValueOnce({ freeSpace: 0 });
+
+    await expect(store.put('salt', NEW_CONTENT)).rejects.toMatchObject({
+      code: 'common.storageFull',
+    });
   });
 
   it('keeps concurrent writes separate', async () => {

@@ -1,7 +1,7 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { exists, mkdir, moveFile, readdir, readFile, writeFile } from 'react-native-fs';
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { exists, mkdir, moveFile, readdir, readFile } from 'react-native-fs';
 import type { FileStore } from '../fileStore';
-import { createDataDirectory, DATA_DIRECTORY, removePath } from './dataDirectory';
+import { createDataDirectory, DATA_DIRECTORY, removePath, writeBytes } from './dataDirectory';
 
 // On iOS `moveFile` does not replace an existing file, so a replacement cannot be one rename.
 // New content is written to PARTIAL_PATH, renamed into STAGING_DIRECTORY once it is complete, and
@@ -46,7 +46,7 @@ export function createDeviceFileStore(): FileStore {
       runExclusively(async () => {
         const stagingPath = resolveFilePath(STAGING_DIRECTORY, name);
         await removePath(PARTIAL_PATH);
-        await writeFile(PARTIAL_PATH, toBase64(content), 'base64');
+        await writeBytes(PARTIAL_PATH, content);
         await moveFile(PARTIAL_PATH, stagingPath);
         await commitStagedFiles();
       }),

@@ -1,12 +1,11 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { nanoid } from 'nanoid';
 import { Linking, Platform } from 'react-native';
-import { CachesDirectoryPath, mkdir, writeFile } from 'react-native-fs';
+import { CachesDirectoryPath, mkdir } from 'react-native-fs';
 import Share, { Social } from 'react-native-share';
 import { KontorError } from '../../domain/errors';
 import { buildMailtoUrl } from '../mailtoUrl';
 import type { MailDraft, SharedFile, Sharing } from '../sharing';
-import { removePath } from './dataDirectory';
+import { removePath, writeBytes } from './dataDirectory';
 
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
 
@@ -55,7 +54,7 @@ export function createDeviceSharing(): Sharing {
     const fileName = file.name.replace(/[/\\:]/g, '-');
     try {
       await mkdir(directory);
-      await writeFile(`${directory}/${fileName}`, toBase64(file.content), 'base64');
+      await writeBytes(`${directory}/${fileName}`, file.content);
       return await shareUrl(`file://${encodeURI(directory)}/${encodeURIComponent(fileName)}`);
     } finally {
       if (Platform.OS === 'android') {

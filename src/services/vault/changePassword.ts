@@ -26,10 +26,10 @@ export async function changePassword(
   assertPasswordLength(newPassword);
   await verifyPassword(context, currentPassword);
   const key = await deriveVaultKey(context, newPassword);
-  await context.session.suspendAutoLock(async () => {
-    const { database } = context.session.getVault();
-    await database.changeKey(key);
-    context.session.setVault({ database, key });
-  });
-  await context.keystore.removeKey();
+  const vault = context.session.getVault();
+  await context.session.suspendAutoLock(() => vault.database.changeKey(key));
+  vault.key.fill(0);
+  vault.key = key;
+  // The password has changed either way, and the next biometric unlock removes an outdated key.
+  await context.keystore.removeKey().catch(error => context.log.recordError('removeKey', error));
 }

@@ -26,8 +26,9 @@ function saveFailures(
   return keyValueStore.setItem(STORAGE_KEY, JSON.stringify(record));
 }
 
-export function clearFailures({ keyValueStore }: LockoutServices): Promise<void> {
-  return keyValueStore.removeItem(STORAGE_KEY);
+/** Never rejects, so that a full disk does not refuse the correct password. */
+export async function clearFailures({ keyValueStore }: LockoutServices): Promise<void> {
+  await Promise.allSettled([keyValueStore.removeItem(STORAGE_KEY)]);
 }
 
 /** Returns the seconds until the next password attempt is allowed, or 0. */

@@ -7,6 +7,7 @@ import { clearFailures, limitPasswordAttempts } from './lockout';
 import { deriveVaultKey } from './vaultKey';
 
 async function openVaultWithKey(context: AppContext, key: Uint8Array): Promise<void> {
+  await context.session.waitUntilClosed();
   const database = await openDatabase(context.databaseDriver, key, await getActiveSlot(context));
   context.session.setVault({ database, key });
 }

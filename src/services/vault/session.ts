@@ -14,6 +14,8 @@ export interface Session {
   setVault(vault: Vault): void;
   /** Closes the database and overwrites the key. Does nothing while the app is locked. */
   closeVault(): Promise<void>;
+  /** A database finishes its queued work before it closes, and holds the file until then. */
+  waitUntilClosed(): Promise<void>;
   /** Suspends auto-lock during `work`, which may take the user to another app. */
   suspendAutoLock<Result>(work: () => Promise<Result>): Promise<Result>;
   isAutoLockSuspended(): boolean;
@@ -21,7 +23,13 @@ export interface Session {
 
 export function createSession(): Session {
   let openVault: Vault | null = null;
+  let closing: Promise<void> | undefined;
   let suspensionCount = 0;
+
+  async function waitUntilClosed(): Promise<void> {
+    await Promise.allSettled([closing]);
+  }
+
   return {
     getVault() {
       if (!openVault) {
@@ -32,12 +40,15 @@ export function createSession(): Session {
     setVault(vault) {
       openVault = vault;
     },
-    async closeVault() {
-      const vault = openVault;
-      openVault = null;
-      vault?.key.fill(0);
-      await vault?.database.close();
+    closeVault() {
+      if (openVault) {
+        openVault.key.fill(0);
+        closing = openVault.database.close();
+        openVault = null;
+      }
+      return waitUntilClosed();
     },
+    waitUntilClosed,
     async suspendAutoLock(work) {
       suspensionCount++;
       try {

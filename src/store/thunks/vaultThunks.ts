@@ -1,6 +1,7 @@
 import type { AppThunk } from '..';
 import type { BiometricPrompt } from '../../platform/keystore';
 import { insertStarterData } from '../../services/categories/insertStarterData';
+import { discardPrompts } from '../../services/context';
 import { loadPreferences } from '../../services/preferences/preferences';
 import { createVault } from '../../services/vault/createVault';
 import { eraseVault } from '../../services/vault/eraseVault';
@@ -47,15 +48,17 @@ export function unlockWithBiometrics(prompt: BiometricPrompt): AppThunk {
 }
 
 export function lockApp(status: 'locked' | 'lockedByUser' = 'locked'): AppThunk {
-  return async (dispatch, _getState, { session }) => {
+  return async (dispatch, _getState, context) => {
     dispatch(setLockStatus(status));
-    await session.closeVault();
+    discardPrompts(context);
+    await context.session.closeVault();
     dispatch(baseApi.util.resetApiState());
   };
 }
 
 export function eraseAllData(): AppThunk {
   return async (dispatch, _getState, context) => {
+    discardPrompts(context);
     await eraseVault(context);
     dispatch(setLockStatus('firstRun'));
     dispatch(baseApi.util.resetApiState());
