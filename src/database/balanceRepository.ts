@@ -3,7 +3,7 @@ import type { Account } from '../types/account';
 import type { IsoDate, Money, Timestamp } from '../types/primitives';
 import { updateAccount } from './accountRepository';
 import type { Database } from './database';
-import { JSON_LIST } from './table';
+import { defineTable, JSON_LIST } from './table';
 
 export interface BankBalance extends Partial<Pick<Account, 'availableMinor' | 'creditLineMinor'>> {
   /** The booked balance. */
@@ -12,6 +12,13 @@ export interface BankBalance extends Partial<Pick<Account, 'availableMinor' | 'c
   date: IsoDate;
   fetchedAt: Timestamp;
 }
+
+const snapshotTable = defineTable<BalanceSnapshot>('balance_snapshots', {
+  date: 'value',
+  balanceMinor: 'value',
+  lastTransactionId: 'value',
+  pendingTransactionIds: 'json',
+});
 
 /**
  * Stores the balance on the account and as the snapshot of its day. Call it after importing the
@@ -33,19 +40,17 @@ export function saveBankBalance(
       [accountId, date],
     );
     await scope.execute(
-      `INSERT INTO balance_snapshots (account_id, date, balance_minor, last_transaction_id)
-       VALUES (?, ?, ?, (SELECT coalesce(max(id), 0) FROM transactions))`,
+      `INSERT INTO balance_snapshots
+         (account_id, date, balance_minor, last_transaction_id, pending_transaction_ids)
+       SELECT ?1, ?2, ?3, (SELECT coalesce(max(id), 0) FROM transactions), json_group_array(id)
+       FROM transactions WHERE account_id = ?1 AND status = 'pending'`,
       [accountId, date, balance.balanceMinor],
     );
   });
 }
 
 export function listSnapshots(database: Database, accountId: string): Promise<BalanceSnapshot[]> {
-  return database.execute(
-    `SELECT date, balance_minor AS balanceMinor, last_transaction_id AS lastTransactionId
-     FROM balance_snapshots WHERE account_id = ? ORDER BY id`,
-    [accountId],
-  );
+  return snapshotTable.selectRows(database, 'WHERE account_id = ? ORDER BY id', [accountId]);
 }
 
 /** Makes the latest balance the start of all further checks. */

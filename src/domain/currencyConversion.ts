@@ -45,7 +45,7 @@ export function sumConverted(
 /** Reads a typed exchange rate. It has many decimals, so a separator is never a digit group. */
 export function parseRateInput(text: string): number {
   const rate = /^\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : 0;
-  if (rate === 0) {
+  if (rate === 0 || !Number.isFinite(rate)) {
     throw new KontorError('settings.rateInvalid', 'text is not a positive decimal number');
   }
   return rate;

@@ -44,6 +44,10 @@ describe('parseAmountInput', () => {
     expect(parseAmountInput(text, 'EUR', language)).toBe(expected);
   });
 
+  it.each(['12 50', '12€50', '12 € 50', '1€500'])('does not join the digits of "%s"', text => {
+    expect(() => parseAmountInput(text, 'EUR', 'de')).toThrow(withCode('common.amountInvalid'));
+  });
+
   it.each([
     ['1.234', 'en', 'common.amountTooManyDecimals'],
     ['1.000', 'en', 'common.amountTooManyDecimals'],

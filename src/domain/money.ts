@@ -16,6 +16,9 @@ const GROUPED_PATTERNS: Record<Language, RegExp> = {
   en: /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/,
 };
 const GROUP_SEPARATORS: Record<Language, string> = { de: '.', en: ',' };
+const GROUPING_SPACE_PATTERN = /\s(?=\d{3}(?!\d))/g;
+/** Without its separator, `12 50` or `12€50` would be read as 1250. */
+const SEPARATED_DIGITS_PATTERN = /\d[\s€]+\d/;
 
 export function getDecimalCount(currency: CurrencyCode): number {
   if (ZERO_DECIMAL_CURRENCIES.has(currency)) {
@@ -74,6 +77,9 @@ function removeDigitGrouping(text: string, language: Language): string {
  * `1.234` is a thousand in German and an error (three decimals) in English.
  */
 export function parseAmountInput(text: string, currency: CurrencyCode, language: Language): number {
+  if (SEPARATED_DIGITS_PATTERN.test(text.replace(GROUPING_SPACE_PATTERN, ''))) {
+    throw new KontorError('common.amountInvalid', 'text has a space or € between its digits');
+  }
   const compactText = text.replace(/[\s€]/g, '').replace(/^[−–]/, '-');
   const decimalText = removeDigitGrouping(compactText, language);
   const fractionDigits = DECIMAL_PATTERN.exec(decimalText)?.[3] ?? '';

@@ -9,6 +9,7 @@ import { CREATE_STATEMENTS } from './008-statements';
 import { CREATE_ADD_ONS } from './009-add-ons';
 import { ADD_KEY_ACCESS } from './010-keys';
 import { CREATE_ADVISOR_LISTS } from './011-advisor-lists';
+import { ADD_PENDING_AT_SNAPSHOT } from './012-pending-at-snapshot';
 
 /**
  * The statements of each migration. `PRAGMA user_version` counts those that were applied.
@@ -26,4 +27,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_ADD_ONS,
   ADD_KEY_ACCESS,
   CREATE_ADVISOR_LISTS,
+  ADD_PENDING_AT_SNAPSHOT,
 ];

@@ -8,6 +8,8 @@ import { getBalance } from '../accounts';
 import { convertAmount, sumConverted } from '../currencyConversion';
 import { addDays, listDates } from '../dates';
 import { sumAmounts } from '../money';
+import { MAX_TRANSFER_DAYS } from '../transactions/transfers';
+import { getDayDistance } from './schedule';
 
 /** Reaches past the next monthly salary. */
 export const FORECAST_DAY_COUNT = 40;
@@ -35,13 +37,31 @@ function findSalary({ contracts, items, conversion }: ForecastInput): ExpectedIt
   return salary && items.find(item => item.contractId === salary.id);
 }
 
+/** A card has no IBAN, so it is found by the expected other side of the transfer. */
+function findCounterAccount(
+  item: ExpectedItem,
+  { accounts, items }: ForecastInput,
+): Account | undefined {
+  const findNamedAccount = ({ iban }: ExpectedItem): Account | undefined =>
+    accounts.find(account => iban !== null && account.iban === iban);
+  const otherSide = items.find(
+    other =>
+      item.isTransfer &&
+      other.isTransfer &&
+      !findNamedAccount(other) &&
+      other.amountMinor === -item.amountMinor &&
+      getDayDistance(other.date, item.date) <= MAX_TRANSFER_DAYS,
+  );
+  return findNamedAccount(item) ?? accounts.find(({ id }) => id === otherSide?.accountId);
+}
+
 /** Money moved between two of `spendingAccounts`, such as a card bill, changes nothing. */
 function isInternal(
   item: ExpectedItem,
-  accounts: readonly Account[],
+  input: ForecastInput,
   spendingAccounts: readonly Account[],
 ): boolean {
-  const counterAccount = accounts.find(account => item.iban !== null && account.iban === item.iban);
+  const counterAccount = findCounterAccount(item, input);
   return counterAccount ? spendingAccounts.includes(counterAccount) : item.isTransfer;
 }
 
@@ -64,9 +84,7 @@ export function buildOutlook(input: ForecastInput): PaydayOutlook | null {
   }
   const accounts = everydayAccounts.filter(account => account.groupId === salaryAccount.groupId);
   const items = input.items.filter(
-    item =>
-      accounts.some(({ id }) => id === item.accountId) &&
-      !isInternal(item, input.accounts, accounts),
+    item => accounts.some(({ id }) => id === item.accountId) && !isInternal(item, input, accounts),
   );
   const balanceMinor = sumConverted(accounts.map(getBalance), conversion).amountMinor;
   const addToBalance = (dueItems: ExpectedItem[]): number =>

@@ -8,6 +8,8 @@ export interface BalanceSnapshot {
   balanceMinor: number;
   /** The highest ID that was stored when the bank reported the balance. */
   lastTransactionId: TransactionId;
+  /** The entries that were not yet booked then. */
+  pendingTransactionIds: TransactionId[];
 }
 
 export type BookedAmount = Pick<Transaction, 'id' | 'bookingDate' | 'amountMinor'>;
@@ -19,11 +21,13 @@ export type Reconciliation =
 
 /**
  * Returns the balance minus the bookings that it includes. It is the same for all snapshots unless
- * a booking is missing. A balance includes what was stored by then. Of the bookings stored later it
+ * a booking is missing. A balance includes what was booked by then. Of the bookings stored later it
  * normally includes those of earlier days; the other two results cover an import that completes
  * the snapshot's own day, and a card entry that the bank booked late under an earlier date.
  */
 function listOffsets(snapshot: BalanceSnapshot, bookings: readonly BookedAmount[]): number[] {
+  const wasBooked = (id: TransactionId): boolean =>
+    id <= snapshot.lastTransactionId && !snapshot.pendingTransactionIds.includes(id);
   const inclusionRules = [
     (date: IsoDate) => date < snapshot.date,
     (date: IsoDate) => date <= snapshot.date,
@@ -33,9 +37,7 @@ function listOffsets(snapshot: BalanceSnapshot, bookings: readonly BookedAmount[
     includesDate =>
       snapshot.balanceMinor -
       sumAmounts(
-        bookings.filter(
-          ({ id, bookingDate }) => id <= snapshot.lastTransactionId || includesDate(bookingDate),
-        ),
+        bookings.filter(({ id, bookingDate }) => wasBooked(id) || includesDate(bookingDate)),
       ),
   );
 }

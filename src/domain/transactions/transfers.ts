@@ -49,7 +49,14 @@ function getDayDistance({ debit, credit }: TransferCandidate): number {
   return Math.abs(countDaysBetween(debit.bookingDate, credit.bookingDate));
 }
 
-/** Returns the IDs of both sides of each transfer. The closest dates pair first, each side once. */
+function isMarkedPair({ debit, credit }: TransferCandidate): boolean {
+  return debit.isTransfer && credit.isTransfer;
+}
+
+/**
+ * Returns the IDs of both sides of each transfer. Each side pairs once: pairs that are already
+ * marked come first, then the closest dates.
+ */
 export function selectTransferIds(
   candidates: readonly TransferCandidate[],
   accountsById: ReadonlyMap<string, Account>,
@@ -57,7 +64,11 @@ export function selectTransferIds(
   const pairedIds = new Set<TransactionId>();
   const pairs = candidates
     .filter(candidate => isTransferPair(candidate, accountsById))
-    .sort((left, right) => getDayDistance(left) - getDayDistance(right));
+    .sort(
+      (left, right) =>
+        Number(isMarkedPair(right)) - Number(isMarkedPair(left)) ||
+        getDayDistance(left) - getDayDistance(right),
+    );
   for (const { debit, credit } of pairs) {
     if (!pairedIds.has(debit.id) && !pairedIds.has(credit.id)) {
       pairedIds.add(debit.id).add(credit.id);

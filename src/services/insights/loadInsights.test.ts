@@ -142,6 +142,18 @@ describe('free until payday', () => {
     expect(await getFreeAmount()).toBe(FREE_MINOR - 20000);
   });
 
+  it('subtracts the bill of a card in another group', async () => {
+    const account = await createHousehold(context);
+    const { id: groupId } = await insertGroup(context.database, 'account', 'Cards');
+    const card = await createAccount(context, { type: 'creditCard', groupId });
+    const bill = { purpose: 'Kreditkartenabrechnung', amountMinor: -20000 };
+
+    await importEntries(context, account, repeatMonthly('19', bill));
+    await importEntries(context, card, repeatMonthly('19', { amountMinor: 20000 }));
+
+    expect(await getFreeAmount()).toBe(FREE_MINOR - 20000);
+  });
+
   it('leaves out the accounts of another group', async () => {
     await createHousehold(context);
     const club = await insertGroup(context.database, 'account', 'Club');

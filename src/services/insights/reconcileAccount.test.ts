@@ -41,6 +41,15 @@ describe('reconcileAccount', () => {
     expect(await reconcile()).toEqual({ status: 'matched' });
   });
 
+  it('matches after an entry that was pending at the first fetch is booked', async () => {
+    account = await createAccount(context, { fetchedThroughDate: '2027-03-01' });
+    await storeFetch('2027-03-15', 5000, [{ amountMinor: -1000, status: 'pending' }]);
+
+    await storeFetch('2027-03-16', 4000, [{ amountMinor: -1000, bookingDate: '2027-03-16' }]);
+
+    expect(await reconcile()).toEqual({ status: 'matched' });
+  });
+
   it('reports exactly the amount and the period of a removed booking', async () => {
     await removeBooking();
 

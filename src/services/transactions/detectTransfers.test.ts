@@ -48,6 +48,17 @@ describe('transfer detection', () => {
     expect(await listTransferMarks()).toEqual([true, true]);
   });
 
+  it('does not pair a second withdrawal with a deposit that has its counterpart', async () => {
+    const cash = await createAccount(context, { type: 'cash' });
+    const withdrawal = { amountMinor: -5000, purpose: 'Geldautomat' };
+    await importEntries(context, current, [{ ...withdrawal, bookingDate: '2027-03-10' }]);
+    await importEntries(context, cash, [{ amountMinor: 5000, bookingDate: '2027-03-12' }]);
+
+    await importEntries(context, current, [{ ...withdrawal, bookingDate: '2027-03-13' }]);
+
+    expect(await listTransferMarks()).toEqual([true, true, false]);
+  });
+
   it('does not pair a card refund with an unrelated purchase', async () => {
     const card = await createAccount(context, { type: 'creditCard' });
     await importEntries(context, card, [{ amountMinor: 4999, purpose: 'Retoure' }]);

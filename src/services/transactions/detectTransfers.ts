@@ -12,13 +12,15 @@ import type { DateRange } from '../../types/primitives';
 import { indexById } from '../../utils/collections';
 
 const ALL_DATES: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
+/** Reaches a side's counterpart, and the other sides that compete for that counterpart. */
+const CANDIDATE_MARGIN_DAYS = 2 * MAX_TRANSFER_DAYS;
 
 /** Marks the transfers between own accounts that have a side in `dateRange`. */
 export async function detectTransfers(database: Database, dateRange: DateRange): Promise<void> {
   await markTransfersToOwnIbans(database, dateRange);
   const candidates = await listTransferCandidates(database, {
-    startDate: addDays(dateRange.startDate, -MAX_TRANSFER_DAYS),
-    endDate: addDays(dateRange.endDate, MAX_TRANSFER_DAYS),
+    startDate: addDays(dateRange.startDate, -CANDIDATE_MARGIN_DAYS),
+    endDate: addDays(dateRange.endDate, CANDIDATE_MARGIN_DAYS),
   });
   if (candidates.length > 0) {
     const accountsById = indexById(await listAccounts(database));

@@ -72,3 +72,35 @@ describe('removeAccount', () => {
     expect(await listAllTransactions(context)).toEqual([]);
   });
 });
+
+describe('a withdrawal whose deposit in a cash account is entered by hand', () => {
+  async function addDeposit(amountMinor) {
+    const cash = await createAccount(context, { type: 'cash', isManual: true });
+    const withdrawal = { ...FIELDS, amountMinor: -5000, purpose: 'Geldautomat' };
+    await editManualTransaction(context.database, transaction.id, withdrawal);
+    await addManualTransaction(context.database, cash.id, { ...FIELDS, amountMinor });
+    return (await listAllTransactions(context))[1].id;
+  }
+
+  const isTransfer = async () => (await listAllTransactions(context))[0].isTransfer;
+
+  it('is an expense again after the deposit is deleted', async () => {
+    await removeManualTransaction(context.database, await addDeposit(5000));
+
+    expect(await isTransfer()).toBe(false);
+  });
+
+  it.each([
+    [5000, 500, false],
+    [500, 5000, true],
+  ])(
+    'after a correction from %i to %i has isTransfer %s',
+    async (typedMinor, amountMinor, expected) => {
+      const depositId = await addDeposit(typedMinor);
+
+      await editManualTransaction(context.database, depositId, { ...FIELDS, amountMinor });
+
+      expect(await isTransfer()).toBe(expected);
+    },
+  );
+});

@@ -12,7 +12,7 @@ import { createRuleMatcher } from '../../domain/rules';
 import { buildBooking } from '../../domain/transactions/booking';
 import type { Account } from '../../types/account';
 import type { Transaction, TransactionId } from '../../types/transaction';
-import { detectTransfers } from './detectTransfers';
+import { detectTransfers, redetectTransfers } from './detectTransfers';
 import { buildNewTransaction } from './newTransaction';
 import { replaceBooking } from './replaceBooking';
 
@@ -76,6 +76,11 @@ export function editManualTransaction(
     if (categoryId !== stored.categoryId) {
       await saveManualCategory(scope, [transactionId], categoryId);
     }
+    if (stored.isTransfer) {
+      await redetectTransfers(scope);
+    } else {
+      await detectTransfers(scope, { startDate: fields.bookingDate, endDate: fields.bookingDate });
+    }
   });
 }
 
@@ -84,8 +89,11 @@ export function removeManualTransaction(
   transactionId: TransactionId,
 ): Promise<void> {
   return database.runAtomically(async scope => {
-    const { accountId } = await getTransaction(scope, transactionId);
+    const { accountId, isTransfer } = await getTransaction(scope, transactionId);
     await getManualAccount(scope, accountId);
     await deleteTransactions(scope, [transactionId]);
+    if (isTransfer) {
+      await redetectTransfers(scope);
+    }
   });
 }
