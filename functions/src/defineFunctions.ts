@@ -30,7 +30,9 @@ export function defineFunctions(loaders: SettingsLoaders): Record<FunctionName, 
     timeoutSeconds: 60,
   });
   return {
+    // docs/performance.md derives this limit.
     relayFints: onRequest(
+      { maxInstances: 60 },
       createRelayHandler({
         allowedOrigins: listAllowedOrigins(process.env.ADDITIONAL_BANK_ORIGINS),
         timeoutMs: 30_000,
