@@ -22,6 +22,8 @@ export function sumByCategory(
   const { transactionCondition, buildLineCondition, buildConvertedAmount, bindValue, parameters } =
     buildFilterSql(filter, conversion);
   const flows = flow ? bindValue(flow) : "'expense', 'income', 'transfer'";
+  // Grouping by a flow that has only one value would make SQLite sort the rows.
+  const groupColumns = flow ? 'category_id' : 'category_id, flow';
   const amount = buildConvertedAmount('transactions');
   const wholeTransactions = CATEGORY_CONDITIONS.map(
     categoryCondition => `SELECT category_id, ${FLOW} AS flow,
@@ -29,7 +31,7 @@ export function sumByCategory(
       FROM ${SOURCE}
       WHERE category_id ${categoryCondition} AND ${FLOW} IN (${flows})
         AND ${transactionCondition} AND ${buildLineCondition('transactions')}
-      GROUP BY category_id, flow`,
+      GROUP BY ${groupColumns}`,
   );
   const lineSum = `sum(${buildConvertedAmount('splits')})`;
   const splitTransactions = `SELECT splits.category_id,

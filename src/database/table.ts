@@ -71,12 +71,16 @@ export async function queryRows<Row>(
   });
 }
 
+/** The parameter is a JSON array of rows, which crosses to SQLite faster than a value per cell. */
+export function buildJsonInsert(tableName: string, columnNames: string[]): string {
+  return `WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(?))
+    INSERT INTO ${tableName} (${columnNames.join(', ')})
+    SELECT ${columnNames.map((_, index) => `row ->> '$[${index}]'`).join(', ')} FROM new_rows`;
+}
+
 export function defineTable<Row>(tableName: string, columnKinds: ColumnKinds<Row>): Table<Row> {
   const properties = Object.keys(columnKinds) as (keyof Row & string)[];
-  // One JSON parameter crosses to SQLite faster than thousands of bound values.
-  const insertSql = `WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(?))
-    INSERT INTO ${tableName} (${properties.map(getColumnName).join(', ')})
-    SELECT ${properties.map((_, index) => `row ->> '$[${index}]'`).join(', ')} FROM new_rows`;
+  const insertSql = buildJsonInsert(tableName, properties.map(getColumnName));
 
   const selectRows: Table<Row>['selectRows'] = (database, clauses, parameters) =>
     queryRows(database, { columnKinds, clauses: `FROM ${tableName} ${clauses}`, parameters });

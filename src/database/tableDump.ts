@@ -1,6 +1,7 @@
 import type { SqlValue } from '../platform/databaseDriver';
 import type { Database } from './database';
 import { migrateDatabase } from './migrateDatabase';
+import { buildJsonInsert } from './table';
 
 export interface TableLayout {
   name: string;
@@ -10,6 +11,8 @@ export interface TableLayout {
 export interface DumpedTable extends TableLayout {
   rowCount: number;
 }
+
+type SchemaObjectType = 'index' | 'table' | 'trigger' | 'view';
 
 interface SchemaObject {
   name: string;
@@ -30,10 +33,7 @@ function quoteName(name: string): string {
 }
 
 /** Returns the objects in the order of their creation, so parent tables precede their children. */
-function listSchemaObjects(
-  database: Database,
-  type: 'table' | 'trigger' | 'view',
-): Promise<SchemaObject[]> {
+function listSchemaObjects(database: Database, type: SchemaObjectType): Promise<SchemaObject[]> {
   return database.execute(
     "SELECT name, sql FROM sqlite_schema WHERE type = ? AND name NOT GLOB 'sqlite_*' ORDER BY rowid",
     [type],
@@ -101,16 +101,12 @@ export async function insertDumpedRows(
   { name, columnNames }: TableLayout,
   rowsJson: string,
 ): Promise<void> {
-  await database.execute(
-    `INSERT INTO ${quoteName(name)} (${columnNames.map(quoteName).join()})
-      SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`,
-    [rowsJson],
-  );
+  await database.execute(buildJsonInsert(quoteName(name), columnNames.map(quoteName)), [rowsJson]);
 }
 
 async function dropSchemaObjects(
   database: Database,
-  type: 'table' | 'trigger' | 'view',
+  type: SchemaObjectType,
 ): Promise<SchemaObject[]> {
   const objects = await listSchemaObjects(database, type);
   for (const { name } of [...objects].reverse()) {
@@ -138,12 +134,14 @@ export function rebuildDatabase(
 
     // The rows already hold what the triggers maintain, such as the balances of manual accounts.
     const triggers = await dropSchemaObjects(scope, 'trigger');
-    // They also hold any rows that a migration inserts.
+    // An index is built faster from a full table than row by row.
+    const indexes = await dropSchemaObjects(scope, 'index');
+    // The dump also holds any rows that a migration inserts.
     for (const { name } of await listSchemaObjects(scope, 'table')) {
       await scope.execute(`DELETE FROM ${quoteName(name)}`);
     }
     await insertRows(scope);
-    for (const { sql } of triggers) {
+    for (const { sql } of [...indexes, ...triggers]) {
       await scope.execute(sql);
     }
     await migrateDatabase(scope);

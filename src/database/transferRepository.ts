@@ -23,7 +23,7 @@ export async function markTransfersToOwnIbans(
 ): Promise<void> {
   // Banks put the account's own IBAN on fees and interest, so that one does not count.
   await database.execute(
-    `UPDATE transactions SET is_transfer = 1
+    `UPDATE transactions INDEXED BY transactions_by_date SET is_transfer = 1
      WHERE booking_date BETWEEN ? AND ? AND NOT is_transfer AND NOT is_manual_transfer
        AND counterparty_iban IN (SELECT iban FROM accounts)
        AND counterparty_iban IS NOT (SELECT iban FROM accounts WHERE id = account_id)`,

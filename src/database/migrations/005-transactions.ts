@@ -47,7 +47,7 @@ export const CREATE_TRANSACTIONS = [
   // The indexes cover their queries: totals and searches never read the table.
   `CREATE INDEX transactions_by_date ON transactions (
     booking_date, id, has_splits, currency, amount_minor, account_id, category_id, is_transfer,
-    status
+    status, counterparty_iban
   )`,
   `CREATE INDEX transactions_by_date_with_text ON transactions (
     booking_date, id, search_text, has_splits, currency, amount_minor, account_id
@@ -59,7 +59,7 @@ export const CREATE_TRANSACTIONS = [
     booking_date, currency, amount_minor, account_id, is_transfer, has_splits
   )`,
   `CREATE INDEX transactions_by_account ON transactions (
-    account_id, status, booking_date, amount_minor
+    account_id, status, booking_date, id, amount_minor, currency
   )`,
   'CREATE INDEX transactions_to_review ON transactions (booking_date, id) WHERE needs_review',
   `CREATE TRIGGER add_to_manual_balance AFTER INSERT ON transactions BEGIN
