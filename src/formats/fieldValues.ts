@@ -5,6 +5,9 @@ import { createFieldError, type SourceLocation } from './formatErrors';
 
 const PLACEHOLDER_REFERENCE_PATTERN = /^(NONREF|NOT ?PROVIDED|0*)$/i;
 const IBAN_PATTERN = /^[A-Z]{2}\d{2}[A-Z0-9]{11,30}$/;
+const BIC_PATTERN = /^[A-Z]{6}[A-Z0-9]{2}([A-Z0-9]{3})?$/;
+const CURRENCY_PATTERN = /^[A-Z]{3}$/;
+const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 const MIN_DAYS_IN_MONTH = 28;
 const FIRST_YEAR_OF_1900S = 80;
 
@@ -25,7 +28,7 @@ export function readUnsignedAmount(
 }
 
 export function readCurrency(text: string | undefined, location: SourceLocation): CurrencyCode {
-  if (!text || !/^[A-Z]{3}$/.test(text)) {
+  if (!text || !CURRENCY_PATTERN.test(text)) {
     throw createFieldError('currency', text, location);
   }
   return text;
@@ -62,9 +65,9 @@ export function readIban(text: string | undefined): string | undefined {
 /** Returns `text` if it has the shape of a BIC. The same fields also carry bank codes. */
 export function readBic(text: string | undefined): string | undefined {
   const bic = text?.trim();
-  return bic && /^[A-Z]{6}[A-Z0-9]{2}([A-Z0-9]{3})?$/.test(bic) ? bic : undefined;
+  return bic && BIC_PATTERN.test(bic) ? bic : undefined;
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  return text.replace(IRREGULAR_WHITESPACE_PATTERN, ' ').trim();
 }

@@ -18,7 +18,7 @@ export async function readBankFile(
   source: TextSource,
   options: CsvOptions = {},
 ): Promise<BankFile> {
-  const text = decodeText(source);
+  const text = await decodeText(source);
   const format = detectFormat(text);
   switch (format) {
     case 'mt940':

@@ -1,23 +1,41 @@
 import type { StatementEntry } from '../types/statement';
 import { collapseWhitespace, readReference } from './fieldValues';
 
-export const SEPA_KEYWORD_PATTERN = /(EREF|KREF|MREF|CRED|DEBT|COAM|OAMT|SVWZ|ABWA|ABWE|PURP)\+/g;
+const KEYWORDS = 'EREF KREF MREF CRED DEBT COAM OAMT SVWZ ABWA ABWE PURP'.split(' ');
+const KEYWORD_LENGTH = 4;
+export const SEPA_KEYWORD_PATTERN = new RegExp(`(${KEYWORDS.join('|')})\\+`, 'g');
 
 export type SepaPurpose = Pick<
   StatementEntry,
   'purpose' | 'endToEndId' | 'batchReference' | 'mandateId' | 'creditorId'
 >;
 
+/** Splits at a string: on Hermes, splitting at a pattern takes twenty times as long. */
+function splitSections(text: string): { keyword: string; text: string }[] {
+  const parts = text.split('+');
+  const sections = [{ keyword: 'SVWZ', text: parts[0] }];
+  for (let index = 1; index < parts.length; index++) {
+    const previous = sections[sections.length - 1];
+    const keyword = parts[index - 1].slice(-KEYWORD_LENGTH);
+    if (KEYWORDS.includes(keyword)) {
+      previous.text = previous.text.slice(0, -KEYWORD_LENGTH);
+      sections.push({ keyword, text: parts[index] });
+    } else {
+      previous.text += `+${parts[index]}`;
+    }
+  }
+  return sections;
+}
+
 /** Separates the remittance text from the references that German banks mark as `EREF+` etc. */
 export function splitSepaPurpose(text: string): SepaPurpose {
-  const parts = text.includes('+') ? text.split(SEPA_KEYWORD_PATTERN) : [text];
   const values: Partial<Record<string, string>> = {};
-  let purpose = parts[0];
-  for (let index = 1; index < parts.length; index += 2) {
-    if (parts[index] === 'SVWZ') {
-      purpose += ` ${parts[index + 1]}`;
+  let purpose = '';
+  for (const section of splitSections(text)) {
+    if (section.keyword === 'SVWZ') {
+      purpose += ` ${section.text}`;
     } else {
-      values[parts[index]] ??= parts[index + 1];
+      values[section.keyword] ??= section.text;
     }
   }
   return {

@@ -1,6 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { sumAmounts } from '../../domain/money';
 import type { DatedBalance, StatementEntry } from '../../types/statement';
+import { concatenateBytes } from '../../utils/concatenateBytes';
 import type { StatementContent } from '../accountStatement';
 import { collapseWhitespace, readBic, readIban } from '../fieldValues';
 import { mapInSlices, type ProgressOptions } from '../progress';
@@ -19,6 +20,8 @@ const ELEMENT_NAMES = {
 
 export type CamtVersion = keyof typeof ELEMENT_NAMES;
 
+/** Entries are encoded one by one, because encoding a whole document would block the UI. */
+const ENTRY_PLACEHOLDER = '<Ntry/>';
 const MAX_ACCOUNT_NUMBER_LENGTH = 34;
 const MAX_REFERENCE_LENGTH = 35;
 const MAX_TEXT_LENGTH = 140;
@@ -127,8 +130,14 @@ export async function writeCamt(
       buildAccount(account),
       buildBalance('OPBD', { amountMinor: openingBalanceMinor, currency, date: period.startDate }),
       buildBalance('CLBD', { amountMinor: closingBalanceMinor, currency, date: period.endDate }),
-      (await mapInSlices(entries, buildEntry, options)).join('\n'),
+      ENTRY_PLACEHOLDER,
     ]),
   ]);
-  return utf8fromString(buildIsoDocument(version, message));
+  const [head, tail] = buildIsoDocument(version, message).split(ENTRY_PLACEHOLDER);
+  const body = await mapInSlices(
+    entries,
+    entry => utf8fromString(`${buildEntry(entry)}\n`),
+    options,
+  );
+  return concatenateBytes([utf8fromString(head), ...body, utf8fromString(tail)]);
 }

@@ -92,10 +92,10 @@ export function resolveMapping(
     };
   }
 
-  function listCells(fields: CsvField[]): string[] {
+  function listDistinctCells(fields: CsvField[]): string[] {
     return fields
       .filter(field => columns[field] !== undefined)
-      .flatMap(field => dataRows.map(row => getCell(row, columns[field])));
+      .flatMap(field => [...new Set(dataRows.map(row => getCell(row, columns[field])))]);
   }
 
   const isRepeated = header?.repeatedFields.some(
@@ -105,14 +105,14 @@ export function resolveMapping(
     return buildRequest('columns');
   }
 
-  const openDates = listCells(DATE_FIELDS).filter(dependsOnDateOrder);
+  const openDates = listDistinctCells(DATE_FIELDS).filter(dependsOnDateOrder);
   const dateOrder =
     answers.dateOrder ?? (openDates.length > 0 ? inferDateOrder(openDates) : 'dayFirst');
   if (!dateOrder) {
     return buildRequest('dateOrder', openDates[0]);
   }
 
-  const amountCells = listCells(AMOUNT_FIELDS);
+  const amountCells = listDistinctCells(AMOUNT_FIELDS);
   const openAmount = amountCells.find(dependsOnDecimalSeparator);
   // A balance in a title row, such as `3.600,00 €`, also shows the notation.
   const titleAmounts = rows

@@ -2,6 +2,7 @@ import Papa, { type Parser, type ParseResult } from 'papaparse';
 import { KontorError } from '../../domain/errors';
 import { createTimeSlicer } from '../../utils/scheduling';
 import { decodeText, type TextSource } from '../decodeText';
+import { normaliseLineEnds } from '../lineEnds';
 import { unescapeFormula } from './formulaEscaping';
 
 export interface TableRow {
@@ -18,7 +19,7 @@ export interface Table {
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const SAMPLE_LENGTH = 32_768;
-const CHUNK_LENGTH = 262_144;
+const CHUNK_LENGTH = 65_536;
 
 /** Counts the cells in the rows of the most productive width. Title rows have other widths. */
 function scoreDelimiter(sample: string, delimiter: string): number {
@@ -87,7 +88,7 @@ function parseRows(text: string): Promise<TableRow[]> {
 
 /** Reads delimited text with any common delimiter and line ending. Cells are trimmed. */
 export async function readTable(source: TextSource): Promise<Table> {
-  const text = decodeText(source).replace(/\r\r?\n|\r/g, '\n');
+  const text = normaliseLineEnds(await decodeText(source));
   const rows = await parseRows(text);
   if (rows.length === 0) {
     throw new KontorError('formats.emptyFile', 'table has no rows');

@@ -3,6 +3,8 @@ import Papa from 'papaparse';
 import { formatDecimal } from '../../domain/money';
 import type { IsoDate, Language } from '../../types/primitives';
 import type { StatementEntry } from '../../types/statement';
+import { splitIntoChunks } from '../../utils/collections';
+import { concatenateBytes } from '../../utils/concatenateBytes';
 import { mapInSlices, type ProgressOptions } from '../progress';
 import { escapeFormula } from './formulaEscaping';
 
@@ -35,6 +37,7 @@ interface ExportColumn extends Record<Language, string> {
 /** Without the byte order mark, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
+const CHUNK_SIZE = 100;
 
 function formatDate(date: IsoDate | null): string | undefined {
   return date?.split('-').reverse().join('.');
@@ -65,8 +68,9 @@ const COLUMNS: ExportColumn[] = [
   { de: 'Gläubiger-ID', en: 'Creditor ID', getText: ({ entry }) => entry.creditorId },
 ];
 
-function formatRows(rows: string[][]): string {
-  return Papa.unparse(rows, { delimiter: ';', newline: LINE_END, quotes: true }) + LINE_END;
+function encodeRows(rows: string[][]): Uint8Array {
+  const text = Papa.unparse(rows, { delimiter: ';', newline: LINE_END, quotes: true });
+  return utf8fromStringLoose(text + LINE_END);
 }
 
 function getCells(row: ExportRow): string[] {
@@ -76,11 +80,10 @@ function getCells(row: ExportRow): string[] {
   });
 }
 
-function formatEntry(entry: CsvExportEntry): string {
-  const rows: ExportRow[] = entry.splits?.length
+function listRows(entry: CsvExportEntry): ExportRow[] {
+  return entry.splits?.length
     ? entry.splits.map((line, index) => ({ entry, line, splitNumber: index + 1 }))
     : [{ entry, line: entry }];
-  return formatRows(rows.map(getCells));
 }
 
 /** Returns the booked `entries` in German Excel's notation. `language` selects the headings only. */
@@ -89,8 +92,12 @@ export async function writeCsv(
   language: Language,
   options: ProgressOptions = {},
 ): Promise<Uint8Array> {
-  const header = formatRows([COLUMNS.map(column => column[language])]);
+  const header = encodeRows([COLUMNS.map(column => column[language])]);
   const bookedEntries = entries.filter(entry => entry.status === 'booked');
-  const body = await mapInSlices(bookedEntries, formatEntry, options);
-  return utf8fromStringLoose(BYTE_ORDER_MARK + header + body.join(''));
+  const body = await mapInSlices(
+    splitIntoChunks(bookedEntries, CHUNK_SIZE),
+    chunk => encodeRows(chunk.flatMap(listRows).map(getCells)),
+    options,
+  );
+  return concatenateBytes([utf8fromStringLoose(BYTE_ORDER_MARK), header, ...body]);
 }

@@ -101,7 +101,7 @@ export async function readMt535(
   source: TextSource,
   options: ProgressOptions = {},
 ): Promise<DepotStatement> {
-  const text = splitSwiftLines(decodeText(source)).join('\n');
+  const text = splitSwiftLines(await decodeText(source)).join('\n');
   if (!text.includes(':16R:GENL')) {
     throw createWrongFormatError('MT535');
   }

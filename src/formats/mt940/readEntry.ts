@@ -69,8 +69,9 @@ export function readEntry(
   }
   const [, valueDigits, entryDigits = '', mark, amountText, references] = match;
   const valueDate = parseShortDate(valueDigits);
+  const hasOwnEntryDate = entryDigits.trim() !== '' && !valueDigits.endsWith(entryDigits);
   const bookingDate =
-    valueDate && entryDigits.trim() ? parseEntryDate(entryDigits, valueDate) : valueDate;
+    valueDate && hasOwnEntryDate ? parseEntryDate(entryDigits, valueDate) : valueDate;
   if (!bookingDate) {
     throw createFieldError('date', valueDigits + entryDigits, location);
   }
@@ -78,6 +79,7 @@ export function readEntry(
   const isDebit = mark === 'D' || mark === 'RC';
   const magnitude = readUnsignedAmount(amountText, currency, location);
   const details = readDetails(detailLines);
+  const { remittance } = details;
   return {
     bookingDate,
     valueDate,
@@ -91,6 +93,10 @@ export function readEntry(
     returnReason: details.returnReason,
     bankReference: readReference(references.split('//')[1]),
     originalAmount: readOriginalAmount(statementLine, currency, isDebit),
-    ...details.remittance,
+    purpose: remittance.purpose,
+    endToEndId: remittance.endToEndId,
+    batchReference: remittance.batchReference,
+    mandateId: remittance.mandateId,
+    creditorId: remittance.creditorId,
   };
 }

@@ -84,7 +84,7 @@ export async function readMt940(
   source: TextSource,
   options: Mt940Options = {},
 ): Promise<AccountStatement[]> {
-  const fieldLists = await splitStatements(decodeText(source));
+  const fieldLists = await splitStatements(await decodeText(source));
   if (fieldLists.length === 0) {
     throw createWrongFormatError('MT940');
   }

@@ -13,6 +13,7 @@ export interface Mt940Field {
 const TAG_PATTERN = /^(?:-?\}?(?:\{.*\{4:)?\ufeff?(?=:20:))?:(\d\d[A-Z]?|NS):/;
 const TAGS_AFTER_DETAILS = new Set(['61', '62F', '62M', '64', '65', '86', '90C', '90D', 'NS']);
 const TERMINATOR_PATTERN = /^-(\s*$|\})/;
+const INDENTED_ENTRY_PATTERN = /^\s+:61:\d{6}/;
 
 /** Spaces within the line length can be part of a wrapped text; those beyond it are padding. */
 function removePadding(line: string): string {
@@ -46,7 +47,7 @@ export async function splitStatements(text: string): Promise<Mt940Field[][]> {
       }
     } else if (TERMINATOR_PATTERN.test(line)) {
       field = undefined;
-    } else if (/^\s+:61:\d{6}/.test(line)) {
+    } else if (INDENTED_ENTRY_PATTERN.test(line)) {
       // Read as a continuation line, this booking would be lost.
       throw createFieldError('booking', line, { unit: 'line', position: index + 1 });
     } else {

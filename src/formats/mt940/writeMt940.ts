@@ -3,6 +3,7 @@ import { countDaysBetween } from '../../domain/dates';
 import { formatDecimal, sumAmounts } from '../../domain/money';
 import type { CurrencyCode, IsoDate } from '../../types/primitives';
 import type { StatementEntry } from '../../types/statement';
+import { concatenateBytes } from '../../utils/concatenateBytes';
 import type { StatementContent } from '../accountStatement';
 import { mapInSlices, type ProgressOptions } from '../progress';
 import { sanitiseText, writeDetails } from './writeDetails';
@@ -31,7 +32,11 @@ function formatBalance(amountMinor: number, currency: CurrencyCode, date: IsoDat
   );
 }
 
-function writeEntry(entry: StatementEntry, defaultDate: IsoDate): string {
+function encodeLines(lines: string[]): Uint8Array {
+  return latin1fromString(lines.join(LINE_END) + LINE_END);
+}
+
+function writeEntry(entry: StatementEntry, defaultDate: IsoDate): Uint8Array {
   const bookingDate = entry.bookingDate ?? defaultDate;
   const valueDate = entry.valueDate ?? bookingDate;
   const isNear = Math.abs(countDaysBetween(bookingDate, valueDate)) <= MAX_VALUE_DATE_DISTANCE_DAYS;
@@ -40,16 +45,16 @@ function writeEntry(entry: StatementEntry, defaultDate: IsoDate): string {
   // A shortened reference would no longer be unique, so one that does not fit is left out.
   const { bankReference = '' } = entry;
   const reference = BANK_REFERENCE_PATTERN.test(bankReference) ? `//${bankReference}` : '';
-  return [`:61:${dates}${amount}NMSCNONREF${reference}`, ...writeDetails(entry)].join(LINE_END);
+  return encodeLines([`:61:${dates}${amount}NMSCNONREF${reference}`, ...writeDetails(entry)]);
 }
 
-function encodeMessage(account: StatementContent['account'], bodyLines: string[]): Uint8Array {
+function encodeMessage(account: StatementContent['account'], body: Uint8Array[]): Uint8Array {
   const accountId =
     account.bankCode && account.number
       ? `${account.bankCode}/${account.number}`
       : (account.iban ?? account.number ?? 'NONREF');
   const headerLines = [':20:STARTUMS', `:25:${sanitiseText(accountId)}`, ':28C:0'];
-  return latin1fromString(headerLines.concat(bodyLines, '-', '').join(LINE_END));
+  return concatenateBytes([encodeLines(headerLines), ...body, encodeLines(['-'])]);
 }
 
 /** Returns the booked entries of `content` as one MT940 statement in ISO-8859-1. */
@@ -61,17 +66,16 @@ export async function writeMt940(
   const entries = content.entries.filter(entry => entry.status === 'booked');
   const closingBalanceMinor = openingBalanceMinor + sumAmounts(entries);
   return encodeMessage(account, [
-    `:60F:${formatBalance(openingBalanceMinor, account.currency, period.startDate)}`,
+    encodeLines([`:60F:${formatBalance(openingBalanceMinor, account.currency, period.startDate)}`]),
     ...(await mapInSlices(entries, entry => writeEntry(entry, period.endDate), options)),
-    `:62F:${formatBalance(closingBalanceMinor, account.currency, period.endDate)}`,
+    encodeLines([`:62F:${formatBalance(closingBalanceMinor, account.currency, period.endDate)}`]),
   ]);
 }
 
 /** Returns the pending entries of `content` as one MT942 interim report in ISO-8859-1. */
 export function writeMt942({ account, period, entries }: StatementContent): Uint8Array {
   return encodeMessage(account, [
-    `:34F:${account.currency}0,`,
-    `:13D:${formatDate(period.endDate)}0000+0000`,
+    encodeLines([`:34F:${account.currency}0,`, `:13D:${formatDate(period.endDate)}0000+0000`]),
     ...entries
       .filter(entry => entry.status === 'pending')
       .map(entry => writeEntry(entry, period.endDate)),

@@ -2,11 +2,11 @@ import { XMLParser, type EntityDecoderOptions } from 'fast-xml-parser';
 import { KontorError } from '../../domain/errors';
 import { decodeText, type TextSource } from '../decodeText';
 import { splitRecords } from './splitRecords';
-import { findNode, findText, getChildren, type XmlElement, type XmlNode } from './xmlNode';
+import { findText, getChildren, type XmlNode } from './xmlNode';
 
 /** A document whose repeated elements, the records, are parsed one at a time on demand. */
 export interface XmlDocument {
-  root: XmlElement;
+  root: XmlNode;
   recordCount: number;
   /** Returns the record for which `reference`, a node below `root`, stands. */
   parseRecord(reference: XmlNode): XmlNode;
@@ -36,17 +36,19 @@ const entityDecoder: EntityDecoderOptions = {
 };
 
 const parser = new XMLParser({
-  attributeNamePrefix: '@',
+  attributeNamePrefix: '',
   entityDecoder,
   ignoreAttributes: false,
   ignoreDeclaration: true,
   ignorePiTags: true,
   jPath: false,
   parseTagValue: false,
+  // Saves the parser's second pass, which takes a third of its time.
+  preserveOrder: true,
   removeNSPrefix: true,
 });
 
-function parseFragment(text: string): XmlElement {
+function parseFragment(text: string): XmlNode[] {
   try {
     return parser.parse(text);
   } catch {
@@ -56,14 +58,11 @@ function parseFragment(text: string): XmlElement {
 }
 
 export async function parseXml(source: TextSource, recordNames: string[]): Promise<XmlDocument> {
-  const { outline, records } = await splitRecords(decodeText(source), recordNames);
+  const { outline, records } = await splitRecords(await decodeText(source), recordNames);
   return {
-    root: parseFragment(outline),
+    root: { document: parseFragment(outline) },
     recordCount: records.length,
-    parseRecord(reference) {
-      const fragment = parseFragment(records[Number(findText(reference))]);
-      return findNode(fragment, Object.keys(fragment)[0]) ?? '';
-    },
+    parseRecord: reference => parseFragment(records[Number(findText(reference))])[0],
   };
 }
 

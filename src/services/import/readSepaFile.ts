@@ -76,7 +76,7 @@ export async function readSepaFile(
   content: Uint8Array,
   options: ProgressOptions = {},
 ): Promise<SepaFile> {
-  const text = decodeText(content);
+  const text = await decodeText(content);
   if (detectFormat(text) !== 'pain') {
     throw new KontorError('files.notPaymentFile', 'content is not a pain document');
   }
