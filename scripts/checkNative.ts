@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { resolveProjectPath } from '../dev/server/projectPaths';
@@ -56,11 +56,15 @@ function compileBytecode(bundlePath: string): void {
   }
   runCommand(resolveProjectPath(`node_modules/hermes-compiler/hermesc/${hermescPath}`), [
     '-emit-binary',
+    // As in a release build, which keeps the debug information out of the bytecode.
+    '-O',
+    '-output-source-map',
     '-w',
     `-out=${bundlePath}.hbc`,
     bundlePath,
   ]);
-  console.log(`${path.basename(bundlePath)}: compiled to Hermes bytecode`);
+  const megabytes = (statSync(`${bundlePath}.hbc`).size / 2 ** 20).toFixed(1);
+  console.log(`${path.basename(bundlePath)}: compiled to ${megabytes} MB of Hermes bytecode`);
 }
 
 function checkNative(): void {
