@@ -3,6 +3,7 @@ import type { Account } from '../types/account';
 import type { DateRange, IsoDate } from '../types/primitives';
 import type { Transaction, TransactionCursor } from '../types/transaction';
 import type { Database } from './database';
+import { JSON_LIST } from './table';
 import { selectTransactions } from './transactionRepository';
 
 export interface BookedTotals {
@@ -75,6 +76,8 @@ interface KnownBalance {
   balanceMinor: number;
   date: IsoDate;
   lastTransactionId: number;
+  /** The IDs up to `lastTransactionId` that were not yet booked, as a JSON array. */
+  pendingIdList: string;
 }
 
 /** Prefers the next closing balance of an imported file to the bank's latest balance. */
@@ -84,10 +87,16 @@ async function findKnownBalance(
   date: IsoDate,
 ): Promise<KnownBalance | undefined> {
   if (account.isManual) {
-    return { balanceMinor: account.openingBalanceMinor, date: '', lastTransactionId: 0 };
+    return {
+      balanceMinor: account.openingBalanceMinor,
+      date: '',
+      lastTransactionId: 0,
+      pendingIdList: '[]',
+    };
   }
   const snapshots = await database.execute<KnownBalance>(
-    `SELECT balance_minor AS balanceMinor, date, last_transaction_id AS lastTransactionId
+    `SELECT balance_minor AS balanceMinor, date, last_transaction_id AS lastTransactionId,
+        pending_transaction_ids AS pendingIdList
       FROM balance_snapshots WHERE account_id = ? ORDER BY date`,
     [account.id],
   );
@@ -109,9 +118,11 @@ export async function findOpeningBalance(
   }
   const [sums] = await database.execute<{ earlierMinor: number; includedMinor: number }>(
     `SELECT coalesce(sum(amount_minor) FILTER (WHERE booking_date < ?), 0) AS earlierMinor,
-        coalesce(sum(amount_minor) FILTER (WHERE booking_date < ? OR id <= ?), 0) AS includedMinor
+        coalesce(sum(amount_minor) FILTER (
+          WHERE booking_date < ? OR (id <= ? AND id NOT IN ${JSON_LIST})
+        ), 0) AS includedMinor
       FROM transactions WHERE ${BOOKED_CONDITION} AND currency = ?`,
-    [date, known.date, known.lastTransactionId, account.id, account.currency],
+    [date, known.date, known.lastTransactionId, known.pendingIdList, account.id, account.currency],
   );
   return known.balanceMinor - sums.includedMinor + sums.earlierMinor;
 }

@@ -90,6 +90,16 @@ export function listPendingTransactions(
   );
 }
 
+export function listBookingsStoredAfter(
+  database: Database,
+  { id, accountId }: Transaction,
+): Promise<Transaction[]> {
+  return selectTransactions(database, "WHERE account_id = ? AND status = 'booked' AND id > ?", [
+    accountId,
+    id,
+  ]);
+}
+
 export function listComparableBookings(
   database: Database,
   accountId: string,

@@ -83,6 +83,14 @@ describe('the balances of an export', () => {
     expect(await exportBalances(account)).toEqual([99, 90]);
   });
 
+  it('include an imported booking that was pending at the reported balance', async () => {
+    const entry = { amountMinor: -900 };
+    const account = await createBankAccount([{ ...entry, status: 'pending' }], 9900, '2027-03-15');
+    await importEntries(context, account, [entry], { origin: 'file' });
+
+    expect(await exportBalances(account)).toEqual([99, 90]);
+  });
+
   it('are those of an imported file when later bookings are missing', async () => {
     const account = await createBankAccount([{ bookingDate: '2027-09-01' }], 77_700, '2027-09-02');
     await importFile(await buildMt940File([{ amountMinor: -900 }]), account);

@@ -130,6 +130,24 @@ describe('pending entries', () => {
     ]);
   });
 
+  it('moves the edits to a booking that the bank first listed beside its pending entry', async () => {
+    const { categoryId } = await importEditedPendingEntry({});
+    await importRefresh([{}, { status: 'pending' }]);
+
+    await importRefresh([{}]);
+
+    expect(await listRows()).toMatchObject([{ status: 'booked', categoryId, note: 'Birthday' }]);
+  });
+
+  it('does not move the edits of a cancelled entry to an earlier purchase', async () => {
+    await importRefresh([{}, { status: 'pending' }]);
+    await updateTransaction(context.database, (await listRows())[1].id, { note: 'Birthday' });
+
+    await importRefresh([{}]);
+
+    expect(await listRows()).toMatchObject([{ status: 'booked', note: '' }]);
+  });
+
   it('prefers the booking with an equal amount', async () => {
     await importEditedPendingEntry({ amountMinor: -4000 });
 

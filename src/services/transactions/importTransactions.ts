@@ -20,6 +20,7 @@ import { createTimeSlicer } from '../../utils/scheduling';
 import type { UnlockedContext } from '../context';
 import { detectTransfers } from './detectTransfers';
 import { buildNewTransaction } from './newTransaction';
+import { copyEditsToStoredBooking, hasUserEdits } from './pendingEdits';
 import { replaceBooking } from './replaceBooking';
 
 type ImportContext = Pick<UnlockedContext, 'database' | 'clock'>;
@@ -103,8 +104,7 @@ async function settlePendingEntry(
   findRule: RuleMatcher,
 ): Promise<void> {
   await replaceBooking(database, pending, successor, findRule);
-  const hasUserEdits = pending.isManualCategory || pending.isManualTransfer || pending.note !== '';
-  if (isUncertain && hasUserEdits) {
+  if (isUncertain && hasUserEdits(pending)) {
     await updateTransaction(database, pending.id, { needsReview: true });
   }
 }
@@ -123,6 +123,9 @@ async function replacePendingEntries(
   }
   if (origin === 'refresh' && pairs.length < storedPending.length) {
     const vanished = storedPending.filter(pending => !pairs.some(pair => pair.pending === pending));
+    for (const pending of vanished.filter(hasUserEdits)) {
+      await copyEditsToStoredBooking(database, pending);
+    }
     await deleteTransactions(
       database,
       vanished.map(pending => pending.id),
