@@ -63,38 +63,38 @@ function shiftToBankDay(date, dayCount) {
 
 /** With shifts to bank days, late card bookings, skipped months, price rises and extra payments. */
 function generateContract(
-  random,
+  getFraction,
   [name, method, intervals, euros, variation],
   { startDate, today },
 ) {
-  const vary = (amount, share) => amount * (1 + share * (2 * random() - 1));
-  const intervalMonths = intervals[Math.floor(random() * intervals.length)];
-  const firstDate = addDays(startDate, Math.floor(random() * 30 * intervalMonths));
+  const varyAmount = (amount, share) => amount * (1 + share * (2 * getFraction() - 1));
+  const intervalMonths = intervals[Math.floor(getFraction() * intervals.length)];
+  const firstDate = addDays(startDate, Math.floor(getFraction() * 30 * intervalMonths));
   const payments = [];
-  let priceMinor = vary(euros * 100, 0.3);
+  let priceMinor = varyAmount(euros * 100, 0.3);
   for (let index = 0; addMonths(firstDate, index * intervalMonths) <= today; index++) {
     const dueDate = addDays(
       addMonths(firstDate, index * intervalMonths),
-      method === 'card' ? Math.floor(random() * 2) : 0,
+      method === 'card' ? Math.floor(getFraction() * 2) : 0,
     );
     const date = shiftToBankDay(dueDate, euros > 0 ? -1 : 1);
-    priceMinor *= random() < 0.05 * intervalMonths ? 1 + 0.2 * random() : 1;
-    if (intervalMonths > 1 || random() > 0.03) {
-      payments.push(buildPayment(name, method, date, vary(priceMinor, variation), name));
+    priceMinor *= getFraction() < 0.05 * intervalMonths ? 1 + 0.2 * getFraction() : 1;
+    if (intervalMonths > 1 || getFraction() > 0.03) {
+      payments.push(buildPayment(name, method, date, varyAmount(priceMinor, variation), name));
     }
-    if (intervalMonths === 1 && method !== 'card' && random() < 0.04) {
-      payments.push(buildPayment(name, method, addDays(date, 12), vary(priceMinor, 0.9)));
+    if (intervalMonths === 1 && method !== 'card' && getFraction() < 0.04) {
+      payments.push(buildPayment(name, method, addDays(date, 12), varyAmount(priceMinor, 0.9)));
     }
   }
   return payments;
 }
 
 function generateShopping(
-  random,
+  getFraction,
   [name, method, meanDays, euros, variation],
   { startDate, today },
 ) {
-  const getGap = () => Math.ceil(meanDays * (0.3 + 1.4 * random()));
+  const getGap = () => Math.ceil(meanDays * (0.3 + 1.4 * getFraction()));
   const payments = [];
   for (let date = addDays(startDate, getGap()); date <= today; date = addDays(date, getGap())) {
     payments.push(
@@ -102,7 +102,7 @@ function generateShopping(
         name,
         method,
         shiftToBankDay(date, 1),
-        euros * 100 * (1 + variation * (2 * random() - 1)),
+        euros * 100 * (1 + variation * (2 * getFraction() - 1)),
       ),
     );
   }
@@ -115,14 +115,14 @@ function generateShopping(
  */
 export function generateHousehold(seed) {
   const { getInteger } = createRandom(`household ${seed}`);
-  const random = () => getInteger(0, 999_999) / 1_000_000;
-  const today = addDays('2027-01-01', Math.floor(random() * 365));
-  const period = { today, startDate: addMonths(today, -3 - Math.floor(random() * 24)) };
+  const getFraction = () => getInteger(0, 999_999) / 1_000_000;
+  const today = addDays('2027-01-01', Math.floor(getFraction() * 365));
+  const period = { today, startDate: addMonths(today, -3 - Math.floor(getFraction() * 24)) };
   const payments = [
-    ...CONTRACT_TEMPLATES.filter(() => random() < 0.8).flatMap(template =>
-      generateContract(random, template, period),
+    ...CONTRACT_TEMPLATES.filter(() => getFraction() < 0.8).flatMap(template =>
+      generateContract(getFraction, template, period),
     ),
-    ...SHOPPING_TEMPLATES.flatMap(template => generateShopping(random, template, period)),
+    ...SHOPPING_TEMPLATES.flatMap(template => generateShopping(getFraction, template, period)),
   ]
     .filter(payment => payment.bookingDate <= today)
     .sort((left, right) => right.bookingDate.localeCompare(left.bookingDate))

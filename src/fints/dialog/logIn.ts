@@ -90,7 +90,7 @@ async function prepareTanMethod(session: BankSession): Promise<TanMethod | null>
 }
 
 /** Obtains a system ID, the bank parameters and the user's TAN methods. */
-async function synchronise(session: BankSession): Promise<void> {
+async function synchroniseSystemId(session: BankSession): Promise<void> {
   session.state = { ...session.state, systemId: UNASSIGNED_SYSTEM_ID };
   const extraSegments = [HKSYN.encode({ mode: SYNCHRONISATION_MODES.systemId })];
   const dialog = await openDialog(session, { tanMethod: null, extraSegments }).catch(
@@ -149,7 +149,7 @@ export async function logIn(session: BankSession): Promise<Dialog> {
       }
     }
   }
-  await synchronise(session);
+  await synchroniseSystemId(session);
   await synchroniseSignatureCounter(session);
   return openJobDialog(session);
 }

@@ -13,7 +13,7 @@ import {
   type ConnectOptions,
 } from '../logins/connectLogin';
 import { removeLogin } from '../logins/manageLogins';
-import type { SyncResult } from '../sync/syncLogin';
+import type { SyncResult } from '../sync/syncEachAccount';
 import { listKeyHashes } from './bankKeys';
 import { runWithCard, unlockCard } from './cardSecurity';
 import { prepareKeyLogin, storeKeyFileLogin, type KeyLoginDetails } from './keyLogins';

@@ -10,7 +10,8 @@ import type { PinEntry } from '../../types/bankPrompt';
 import type { LoginDetails } from '../../types/login';
 import { generateId } from '../../utils/ids';
 import type { UnlockedContext } from '../context';
-import { syncAccounts, syncLogin, type SyncOptions, type SyncResult } from '../sync/syncLogin';
+import type { SyncResult } from '../sync/syncEachAccount';
+import { syncAccounts, syncLogin, type SyncOptions } from '../sync/syncLogin';
 import {
   discoverAccounts,
   storeAccounts,

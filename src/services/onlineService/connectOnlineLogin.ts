@@ -6,7 +6,7 @@ import type { Account } from '../../types/account';
 import type { ConsentRequest } from '../../types/onlineService';
 import { buildLogin, type ConnectOptions } from '../logins/connectLogin';
 import { storeAccounts } from '../logins/discoverAccounts';
-import type { SyncResult } from '../sync/syncLogin';
+import type { SyncResult } from '../sync/syncEachAccount';
 import { requestConsent, type ApprovalOptions } from './consents';
 import { describeAccount, matchesAccount } from './onlineAccounts';
 import type { OnlineServiceContext } from './onlineSession';

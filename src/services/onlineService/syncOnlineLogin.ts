@@ -1,14 +1,15 @@
-import { listAccounts, updateAccount } from '../../database/accountRepository';
+import { updateAccount } from '../../database/accountRepository';
 import { saveBankBalance } from '../../database/balanceRepository';
 import { getLogin, updateLogin } from '../../database/loginRepository';
 import { findLastBookingDate } from '../../database/transactionRepository';
 import { getLocalDate } from '../../domain/dates';
-import { describeError, hasErrorCode, KontorError } from '../../domain/errors';
+import { hasErrorCode, KontorError } from '../../domain/errors';
 import type { AggregationAccount, AggregationLogin } from '../../platform/aggregationService';
 import type { Account } from '../../types/account';
 import { renewEntitlements } from '../purchases/managePurchases';
 import { getFetchStartDate } from '../sync/fetchStartDate';
-import type { AccountFailure, SyncOptions, SyncResult } from '../sync/syncLogin';
+import { syncEachAccount, type SyncResult } from '../sync/syncEachAccount';
+import type { SyncOptions } from '../sync/syncLogin';
 import { importTransactions } from '../transactions/importTransactions';
 import { matchesAccount } from './onlineAccounts';
 import { openSession, type OnlineServiceContext } from './onlineSession';
@@ -63,39 +64,17 @@ async function syncAccounts(
   loginId: string,
   { freshSession, isAutomatic, onProgress }: OnlineSyncOptions,
 ): Promise<SyncResult> {
-  const { aggregationService, clock, database } = context;
+  const { aggregationService, database } = context;
   const session =
     freshSession ?? (await openSession(context, await getLogin(database, loginId), !isAutomatic));
   const remoteAccounts = await aggregationService.listAccounts(session);
-  const accounts = (await listAccounts(database)).filter(
-    account => account.loginId === loginId && !account.isArchived,
-  );
-  const accountFailures: AccountFailure[] = [];
-  let insertedCount = 0;
-
-  for (const [index, account] of accounts.entries()) {
-    onProgress?.({ completedCount: index, accountCount: accounts.length });
-    try {
-      insertedCount += await syncAccount(
-        context,
-        account,
-        remoteAccounts,
-        freshSession !== undefined,
-      );
-    } catch (error) {
-      if (!hasErrorCode(error, 'onlineService.accountNotShared', 'onlineService.bankRefused')) {
-        throw error;
-      }
-      accountFailures.push({ accountName: account.name, error: describeError(error) });
-    }
-  }
-
-  await updateLogin(database, loginId, {
-    status: 'ok',
-    lastError: accountFailures[0]?.error ?? null,
-    lastSyncAt: accountFailures.length < accounts.length ? clock.getTimestamp() : undefined,
+  return syncEachAccount(context, loginId, {
+    fetchAccount: account =>
+      syncAccount(context, account, remoteAccounts, freshSession !== undefined),
+    affectsOneAccount: error =>
+      hasErrorCode(error, 'onlineService.accountNotShared', 'onlineService.bankRefused'),
+    onProgress,
   });
-  return { insertedCount, accountFailures };
 }
 
 /** Fetches the accounts of a login of the online service. A connection error changes nothing. */

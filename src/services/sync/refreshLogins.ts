@@ -6,7 +6,8 @@ import { allowsAutomaticRefresh } from '../logins/loginStatus';
 import type { DialogContext } from '../logins/runInDialog';
 import type { OnlineServiceContext } from '../onlineService/onlineSession';
 import { syncOnlineLogin } from '../onlineService/syncOnlineLogin';
-import { syncLogin, type SyncProgress, type SyncResult } from './syncLogin';
+import type { SyncProgress, SyncResult } from './syncEachAccount';
+import { syncLogin } from './syncLogin';
 
 /** Some banks ask for an approval at every login, so a quick second unlock does not refresh. */
 const MIN_AUTOMATIC_INTERVAL_MS = 30 * 60_000;

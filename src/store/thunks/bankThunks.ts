@@ -15,7 +15,7 @@ import {
   type BankRefresh,
   type RefreshState,
 } from '../../services/sync/refreshLogins';
-import type { SyncResult } from '../../services/sync/syncLogin';
+import type { SyncResult } from '../../services/sync/syncEachAccount';
 import { baseApi } from '../api/baseApi';
 import { clearRefresh, setRefresh } from '../slices/refreshSlice';
 
