@@ -3,7 +3,7 @@ import type { CurrencyCode, IsoDate } from '../../types/primitives';
 import type { StatementEntry } from '../../types/statement';
 import { collapseWhitespace, readBic, readCurrency, readIban, readReference } from '../fieldValues';
 import { createFieldError, type SourceLocation } from '../formatErrors';
-import { splitSepaPurpose } from '../sepaPurpose';
+import { splitSepaPurpose, type SepaPurpose } from '../sepaPurpose';
 import { findCurrency, parseAmountCell, resolveCurrencySymbol } from './amountCells';
 import type { CsvField } from './csvFields';
 import { getCell, type CsvMapping } from './csvMapping';
@@ -124,8 +124,12 @@ export function readCsvEntry(
     EMPTY_CELL_PATTERN,
     '',
   );
-  const labelled = splitLabelledText(purposeText);
-  const remittance = splitSepaPurpose(labelled.Buchungstext ?? purposeText);
+  // Only Kontor's export has this column. Its purposes are plain text, whatever they contain.
+  const isOwnExport = mapping.columns.splitNumber !== undefined;
+  const labelled = isOwnExport ? {} : splitLabelledText(purposeText);
+  const remittance: SepaPurpose = isOwnExport
+    ? { purpose: collapseWhitespace(purposeText) }
+    : splitSepaPurpose(labelled.Buchungstext ?? purposeText);
   return {
     bookingDate,
     valueDate,

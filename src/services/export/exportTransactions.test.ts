@@ -168,6 +168,16 @@ describe('exporting and importing again', () => {
   const listKeys = entries =>
     entries.map(entry => `${entry.bookingDate} ${entry.amountMinor}`).sort();
 
+  it('keeps SEPA keywords in the purpose of a CSV row', async () => {
+    const purpose = 'Miete SVWZ+März EREF+7';
+    const account = await createAccount(context, { isManual: true });
+    await importEntries(context, account, [{ purpose }], { source: 'csv' });
+
+    const result = await importFile((await exportMarch(account, 'csv')).content, account);
+
+    expect(result).toMatchObject({ insertedCount: 0, entries: [{ purpose }] });
+  });
+
   it.each(EXPORT_FORMATS)('gives the same dates and amounts and adds no row in %s', format =>
     fc.assert(
       fc.asyncProperty(
