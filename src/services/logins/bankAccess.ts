@@ -6,8 +6,14 @@ export interface BankAccess {
   /** Admits one dialog per login ID at a time. */
   loginMutex: KeyedMutex;
   promptQueue: PromptQueue;
+  /** Logins whose PIN the bank has refused. A full disk or a lock can prevent storing that. */
+  deniedLoginIds: Set<string>;
 }
 
 export function createBankAccess(): BankAccess {
-  return { loginMutex: createKeyedMutex(), promptQueue: new PromptQueue() };
+  return {
+    loginMutex: createKeyedMutex(),
+    promptQueue: new PromptQueue(),
+    deniedLoginIds: new Set(),
+  };
 }

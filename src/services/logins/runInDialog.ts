@@ -49,6 +49,9 @@ async function openLoginDialog(
   try {
     return await logIn(session);
   } catch (error) {
+    if (getDenialChanges(error)) {
+      context.deniedLoginIds.add(login.id);
+    }
     const isChangeCancelled = shouldSelectTanMethod && hasErrorCode(error, 'common.cancelled');
     if (!isChangeCancelled && login.status !== 'awaitingActivation') {
       const stateChanges = shouldSelectTanMethod ? {} : getStateChanges(session);
@@ -76,6 +79,7 @@ export function runLoginDialog<Result>(
     const { session } = dialog;
     try {
       await saveChanges({ ...getStateChanges(session), pin, status: 'ok', lastError: null });
+      context.deniedLoginIds.delete(login.id);
       session.prompts = createTanPrompts(context.promptQueue, login.bankName, options.summaryRows);
       return await work(dialog);
     } catch (error) {
@@ -103,7 +107,10 @@ export function runInDialog<Result>(
   work: DialogWork<Result>,
   options: DialogOptions = {},
 ): Promise<Result> {
-  return context.loginMutex.runExclusively(loginId, async () =>
-    runLoginDialog(context, await getLogin(context.database, loginId), work, options),
-  );
+  return context.loginMutex.runExclusively(loginId, async () => {
+    if (context.deniedLoginIds.has(loginId)) {
+      await updateLogin(context.database, loginId, { pin: null });
+    }
+    return runLoginDialog(context, await getLogin(context.database, loginId), work, options);
+  });
 }
