@@ -1,7 +1,16 @@
 import { KontorError } from '../domain/errors';
 import type { DatabaseConnection, DatabaseDriver, DatabaseSlot } from '../platform/databaseDriver';
 
-const PAGE_CACHE_KIB = 32 * 1024;
+/** 32 MB and 256 MB. */
+const MIN_CACHED_PAGE_COUNT = 8192;
+const MAX_CACHED_PAGE_COUNT = 65_536;
+
+/** The search index is a quarter of the file. If it did not fit, each search would decrypt it. */
+async function setCacheSize(connection: DatabaseConnection): Promise<void> {
+  const [{ page_count: pageCount }] = await connection.execute('PRAGMA page_count');
+  const cachedCount = Math.max(Math.round(Number(pageCount) / 3), MIN_CACHED_PAGE_COUNT);
+  await connection.execute(`PRAGMA cache_size = ${Math.min(cachedCount, MAX_CACHED_PAGE_COUNT)}`);
+}
 
 /** Returns `null` if `key` does not decrypt the file. */
 async function connectWithKey(
@@ -13,7 +22,7 @@ async function connectWithKey(
   try {
     connection = await driver.open(key, slot);
     await connection.execute('SELECT count(*) FROM sqlite_schema');
-    await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+    await setCacheSize(connection);
     await connection.execute('PRAGMA foreign_keys = ON');
     // Temporary files would not be encrypted.
     await connection.execute('PRAGMA temp_store = MEMORY');
