@@ -8,7 +8,7 @@ import { createFieldError, createWrongFormatError, type SourceLocation } from '.
 import { createSlicedMapper, type ProgressOptions } from '../progress';
 import { readOptionalDate } from '../xml/isoValues';
 import { findMessages, parseXml } from '../xml/parseXml';
-import { findAttribute, findNode, findText, getChildren, type XmlNode } from '../xml/xmlNode';
+import { findNode, findText, getChildren, type XmlNode } from '../xml/xmlNode';
 import { readCamtEntry, readIsDebit } from './readCamtEntry';
 
 /** The statement element of camt.052, camt.053 and camt.054, by message element. */
@@ -24,7 +24,7 @@ function readBalance(balance: XmlNode, location: SourceLocation): DatedBalance {
   if (!amountText || !/^(\d{1,13}(\.\d*)?|\.\d+)$/.test(amountText)) {
     throw createFieldError('balance', amountText, location);
   }
-  const currency = readCurrency(findAttribute(findNode(balance, 'Amt'), 'Ccy'), location);
+  const currency = readCurrency(findText(balance, 'Amt', '@Ccy'), location);
   const magnitude = roundAmount(Number(`${amountText}e${getDecimalCount(currency)}`));
   return {
     amountMinor: readIsDebit(balance, location) ? negateAmount(magnitude) : magnitude,
@@ -46,8 +46,7 @@ function readAccount(statement: XmlNode): StatementAccount {
     iban,
     bankCode: iban && getGermanBankCode(iban),
     number: readReference(findText(account, 'Id', 'Othr', 'Id')) ?? null,
-    currency:
-      findText(account, 'Ccy') ?? findAttribute(findNode(statement, 'Bal', 'Amt'), 'Ccy') ?? null,
+    currency: findText(account, 'Ccy') ?? findText(statement, 'Bal', 'Amt', '@Ccy') ?? null,
   };
 }
 

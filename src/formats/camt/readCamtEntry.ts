@@ -12,7 +12,7 @@ import {
   readUnstructuredPurpose,
   type PartyRole,
 } from '../xml/isoValues';
-import { findAttribute, findNode, findText, getChildren, type XmlNode } from '../xml/xmlNode';
+import { findNode, findText, getChildren, type XmlNode } from '../xml/xmlNode';
 
 const ENTRY_STATUSES = new Map<string | undefined, EntryStatus>([
   ['BOOK', 'booked'],
@@ -57,7 +57,7 @@ function readOriginalAmount(
   location: SourceLocation,
 ): Money | undefined {
   const amount = findNode(details, 'AmtDtls', 'InstdAmt', 'Amt');
-  const currency = findAttribute(amount, 'Ccy');
+  const currency = findText(amount, '@Ccy');
   return currency && currency !== bookedCurrency ? readMoney(amount, location) : undefined;
 }
 

@@ -6,7 +6,7 @@ import {
   readUnsignedAmount,
 } from '../fieldValues';
 import { createFieldError, type SourceLocation } from '../formatErrors';
-import { findAttribute, findText, getChildren, getChildTexts, type XmlNode } from './xmlNode';
+import { findText, getChildren, getChildTexts, type XmlNode } from './xmlNode';
 
 /** Creditor or debtor, as element names abbreviate them. */
 export type PartyRole = 'Cdtr' | 'Dbtr';
@@ -16,7 +16,7 @@ export function readMoney(node: XmlNode | undefined, location: SourceLocation): 
   if (!node) {
     throw createFieldError('amount', undefined, location);
   }
-  const currency = readCurrency(findAttribute(node, 'Ccy'), location);
+  const currency = readCurrency(findText(node, '@Ccy'), location);
   return { amountMinor: readUnsignedAmount(findText(node), currency, location), currency };
 }
 

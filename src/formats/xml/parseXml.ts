@@ -1,8 +1,9 @@
 import { XMLParser, type EntityDecoderOptions } from 'fast-xml-parser';
 import { KontorError } from '../../domain/errors';
 import { decodeText, type TextSource } from '../decodeText';
+import { indexChildren } from './indexChildren';
 import { splitRecords } from './splitRecords';
-import { findText, getChildren, type XmlNode } from './xmlNode';
+import { findNode, findText, getChildren, type XmlNode } from './xmlNode';
 
 /** A document whose repeated elements, the records, are parsed one at a time on demand. */
 export interface XmlDocument {
@@ -36,21 +37,20 @@ const entityDecoder: EntityDecoderOptions = {
 };
 
 const parser = new XMLParser({
-  attributeNamePrefix: '',
+  attributeNamePrefix: '@',
   entityDecoder,
   ignoreAttributes: false,
   ignoreDeclaration: true,
   ignorePiTags: true,
   jPath: false,
   parseTagValue: false,
-  // Saves the parser's second pass, which takes a third of its time.
   preserveOrder: true,
   removeNSPrefix: true,
 });
 
-function parseFragment(text: string): XmlNode[] {
+function parseFragment(text: string): XmlNode {
   try {
-    return parser.parse(text);
+    return indexChildren(parser.parse(text));
   } catch {
     // The parser's own message quotes the document, which must not reach a log.
     throw new KontorError('formats.xmlUnreadable', 'XML parser rejected the document');
@@ -60,9 +60,12 @@ function parseFragment(text: string): XmlNode[] {
 export async function parseXml(source: TextSource, recordNames: string[]): Promise<XmlDocument> {
   const { outline, records } = await splitRecords(await decodeText(source), recordNames);
   return {
-    root: { document: parseFragment(outline) },
+    root: parseFragment(outline),
     recordCount: records.length,
-    parseRecord: reference => parseFragment(records[Number(findText(reference))])[0],
+    parseRecord(reference) {
+      const fragment = parseFragment(records[Number(findText(reference))]);
+      return findNode(fragment, Object.keys(fragment)[0]) ?? '';
+    },
   };
 }
 

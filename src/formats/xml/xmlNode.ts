@@ -1,56 +1,33 @@
-/**
- * An element or a text as fast-xml-parser represents it with `preserveOrder`. The first key of an
- * element is its name, and has its children.
- */
-export type XmlNode = Partial<Record<string, XmlNode[]>> & {
-  ':@'?: Partial<Record<string, string>>;
-  '#text'?: string;
-};
+/** An element as fast-xml-parser represents it: its text, or its children and attributes by name. */
+export type XmlNode = string | XmlElement;
 
-function getContent(node: XmlNode | undefined): XmlNode[] {
-  return (node && node[Object.keys(node)[0]]) ?? [];
+export interface XmlElement {
+  [name: string]: XmlNode | XmlNode[] | undefined;
 }
 
 export function getChildren(node: XmlNode | undefined, name: string): XmlNode[] {
-  return getContent(node).filter(child => name in child);
+  const children = typeof node === 'object' ? (node[name] ?? []) : [];
+  return Array.isArray(children) ? children : [children];
 }
 
-function findChild(content: XmlNode[], name: string): XmlNode | undefined {
-  for (let index = 0; index < content.length; index++) {
-    if (content[index][name]) {
-      return content[index];
-    }
-  }
-  return undefined;
-}
-
-/** Follows `path`, taking the first child of each name. An empty element counts as absent. */
-function followPath(node: XmlNode | undefined, path: string[]): XmlNode | undefined {
-  let current = node;
-  let content = getContent(node);
-  for (let depth = 0; current && depth < path.length; depth++) {
-    current = findChild(content, path[depth]);
-    content = current?.[path[depth]] ?? [];
-  }
-  return content.length > 0 ? current : undefined;
-}
-
+/** Follows `path`, taking the first child of each name. */
 export function findNode(node: XmlNode | undefined, ...path: string[]): XmlNode | undefined {
-  return followPath(node, path);
-}
-
-/** Returns the text at `path`, or `undefined` if it is absent or empty. */
-export function findText(node: XmlNode | undefined, ...path: string[]): string | undefined {
-  const content = getContent(followPath(node, path));
-  let text = '';
-  for (let index = 0; index < content.length; index++) {
-    text += content[index]['#text'] ?? '';
+  let current = node;
+  for (let index = 0; index < path.length; index++) {
+    if (typeof current !== 'object') {
+      return undefined;
+    }
+    const child = current[path[index]];
+    current = Array.isArray(child) ? child[0] : child;
   }
-  return text || undefined;
+  return current;
 }
 
-export function findAttribute(node: XmlNode | undefined, name: string): string | undefined {
-  return node?.[':@']?.[name] || undefined;
+/** Returns the text at `path`, or `undefined` if it is absent or empty. `@name` is an attribute. */
+export function findText(node: XmlNode | undefined, ...path: string[]): string | undefined {
+  const target = findNode(node, ...path);
+  const text = typeof target === 'object' ? target['#text'] : target;
+  return typeof text === 'string' && text !== '' ? text : undefined;
 }
 
 export function getChildTexts(node: XmlNode | undefined, name: string): string[] {
