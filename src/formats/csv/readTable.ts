@@ -51,7 +51,7 @@ function createQuoteError(lineNumber: number): KontorError {
   });
 }
 
-function parseRows(text: string): Promise<TableRow[]> {
+function parseRows(text: string, maxRowCount: number): Promise<TableRow[]> {
   const slicer = createTimeSlicer();
   const rows: TableRow[] = [];
   let lineNumber = 1;
@@ -66,6 +66,8 @@ function parseRows(text: string): Promise<TableRow[]> {
       }
       if (errors.length > 0) {
         reject(createQuoteError(lineNumber));
+        parser.abort();
+      } else if (rows.length > maxRowCount) {
         parser.abort();
       } else if (slicer.isSliceExpired()) {
         parser.pause();
@@ -86,10 +88,13 @@ function parseRows(text: string): Promise<TableRow[]> {
   });
 }
 
-/** Reads delimited text with any common delimiter and line ending. Cells are trimmed. */
-export async function readTable(source: TextSource): Promise<Table> {
+/**
+ * Reads delimited text with any common delimiter and line ending. Cells are trimmed. A result with
+ * more than `maxRowCount` rows may be incomplete.
+ */
+export async function readTable(source: TextSource, maxRowCount = Infinity): Promise<Table> {
   const text = normaliseLineEnds(await decodeText(source));
-  const rows = await parseRows(text);
+  const rows = await parseRows(text, maxRowCount);
   if (rows.length === 0) {
     throw new KontorError('formats.emptyFile', 'table has no rows');
   }

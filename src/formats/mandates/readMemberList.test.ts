@@ -12,6 +12,12 @@ const MEMBER = {
 };
 
 describe('readMemberList', () => {
+  it.each([10_001, 60_000])('refuses %i members', async memberCount => {
+    await expect(readMemberList(HEADER + ROW.repeat(memberCount))).rejects.toMatchObject({
+      code: 'debits.tooManyMembers',
+    });
+  });
+
   it.each([
     ['German headings', HEADER + ROW],
     ['Windows-1252', Buffer.from(HEADER + ROW, 'latin1')],

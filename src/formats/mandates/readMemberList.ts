@@ -138,15 +138,22 @@ function inferNotation(rows: TableRow[], columns: Columns): Notation {
   };
 }
 
+/** Leaves room for members without a mandate, which do not count towards the limit. */
+const MAX_TABLE_ROW_COUNT = 5 * MAX_ORDERS_PER_FILE;
+
+function checkRowCount(rows: TableRow[], maxRowCount: number): void {
+  if (rows.length > maxRowCount) {
+    throw new KontorError('debits.tooManyMembers', `table exceeds ${maxRowCount} rows`, {
+      maxRowCount: MAX_ORDERS_PER_FILE,
+    });
+  }
+}
+
 function checkRows(rows: TableRow[], columns: Columns, columnCount: number): void {
   if (rows.length === 0) {
     throw new KontorError('debits.noMembers', 'table has no row with a mandate');
   }
-  if (rows.length > MAX_ORDERS_PER_FILE) {
-    throw new KontorError('debits.tooManyMembers', `table exceeds ${MAX_ORDERS_PER_FILE} rows`, {
-      maxRowCount: MAX_ORDERS_PER_FILE,
-    });
-  }
+  checkRowCount(rows, MAX_ORDERS_PER_FILE);
   const referenceKeys = new Set<string>();
   for (const row of rows) {
     const { cells, lineNumber } = row;
@@ -167,7 +174,8 @@ function checkRows(rows: TableRow[], columns: Columns, columnCount: number): voi
 
 /** Reads a CSV member list with German or English headings. One faulty row rejects the list. */
 export async function readMemberList(source: TextSource): Promise<MemberList> {
-  const { rows } = await readTable(source);
+  const { rows } = await readTable(source, MAX_TABLE_ROW_COUNT);
+  checkRowCount(rows, MAX_TABLE_ROW_COUNT);
   const { rowIndex, columns } = findMemberHeader(rows);
   const dataRows = rows.slice(rowIndex + 1);
   const hasMandate = (row: TableRow): boolean =>

@@ -10,7 +10,7 @@ import type {
   TransferTerms,
 } from '../../types/paymentDocument';
 import { groupBy } from '../../utils/collections';
-import type { TextSource } from '../decodeText';
+import { decodeText, type TextSource } from '../decodeText';
 import { createWrongFormatError, type SourceLocation } from '../formatErrors';
 import { createSlicedMapper, type ProgressOptions } from '../progress';
 import type { PartyRole } from '../xml/isoValues';
@@ -61,9 +61,12 @@ const DEBIT_LAYOUT: MessageLayout<DebitDocumentOrder, DebitTerms> = {
   },
 };
 
-function checkOrderCount(orderCount: number): void {
-  if (orderCount === 0) {
-    throw new KontorError('formats.noOrders', 'document has no orders');
+/** Counts start tags, so that an oversized file is refused before parsing exhausts the memory. */
+function checkOrderCount(text: string): void {
+  const startTagPattern = /<(?:[\w.-]+:)?(?:CdtTrfTxInf|DrctDbtTxInf)[\s/>]/g;
+  let orderCount = 0;
+  while (startTagPattern.test(text)) {
+    orderCount++;
   }
   if (orderCount > MAX_ORDERS_PER_FILE) {
     throw new KontorError(
@@ -142,13 +145,17 @@ export async function readPain(
   source: TextSource,
   options: ProgressOptions = {},
 ): Promise<PaymentDocument> {
-  const xml = await parseXml(source, [TRANSFER_LAYOUT.orderName, DEBIT_LAYOUT.orderName]);
+  const text = await decodeText(source);
+  checkOrderCount(text);
+  const xml = await parseXml(text, [TRANSFER_LAYOUT.orderName, DEBIT_LAYOUT.orderName]);
   const transferMessages = findMessages(xml, 'CstmrCdtTrfInitn');
   const messages = [...transferMessages, ...findMessages(xml, 'CstmrDrctDbtInitn')];
   if (messages.length !== 1) {
     throw createWrongFormatError(FORMAT_NAME);
   }
-  checkOrderCount(xml.recordCount);
+  if (xml.recordCount === 0) {
+    throw new KontorError('formats.noOrders', 'document has no orders');
+  }
   const [message] = messages;
   const messageId = findText(message, 'GrpHdr', 'MsgId') ?? '';
   if (transferMessages.length > 0) {
