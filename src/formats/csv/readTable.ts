@@ -19,7 +19,8 @@ export interface Table {
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const SAMPLE_LENGTH = 32_768;
-const CHUNK_LENGTH = 65_536;
+/** Papa Parse takes a substring of the remaining text for each chunk, which Hermes copies. */
+const CHUNK_LENGTH = 262_144;
 
 /** Counts the cells in the rows of the most productive width. Title rows have other widths. */
 function scoreDelimiter(sample: string, delimiter: string): number {
