@@ -1,7 +1,9 @@
 import { getAccount, updateAccount } from '../../database/accountRepository';
 import { findFirstBookingDate, saveClosingBalance } from '../../database/bookedHistoryRepository';
 import type { Database } from '../../database/database';
+import { listRules } from '../../database/ruleRepository';
 import { compareIdentities } from '../../domain/accountIdentity';
+import { createRuleMatcher } from '../../domain/rules';
 import type { ProgressOptions } from '../../formats/progress';
 import { addAccounts } from '../accounts/manageAccounts';
 import { type ImportResult, importTransactions } from '../transactions/importTransactions';
@@ -84,6 +86,7 @@ export function importHistory(
 ): Promise<HistoryResult> {
   return database.runAtomically(async scope => {
     const total: HistoryResult = { insertedCount: 0, knownCount: 0, accountIds: [] };
+    const findRule = createRuleMatcher(await listRules(scope));
     for (const [index, { fileAccount, target }] of assignments.entries()) {
       const accountId =
         'accountId' in target
@@ -96,6 +99,7 @@ export function importHistory(
           entries: fileAccount.entries,
           source: fileAccount.source,
           origin: 'file',
+          findRule,
           onProgress: fraction => onProgress?.((index + fraction) / assignments.length),
         },
       );

@@ -34,6 +34,8 @@ export interface ImportRequest {
    * stored pending entries. A `file` may be partial or old, so its pending entries are ignored.
    */
   origin: 'refresh' | 'file';
+  /** Lets the accounts of one file share the rules. Defaults to the stored ones. */
+  findRule?: RuleMatcher;
   /** Receives the written fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
@@ -166,7 +168,8 @@ export function importTransactions(
       request.origin === 'refresh'
         ? [...plan.newBookings, ...plan.pendingBookings]
         : plan.newBookings;
-    const findRule = createRuleMatcher(bookings.length > 0 ? await listRules(scope) : []);
+    const findRule =
+      request.findRule ?? createRuleMatcher(bookings.length > 0 ? await listRules(scope) : []);
     const insertions = await replacePendingEntries(scope, request, bookings, findRule);
     await insertBookings(scope, request, insertions, findRule);
     if (bookings.length > 0) {
