@@ -5,6 +5,7 @@ import { ConfirmationProvider } from '../components/app/ConfirmationProvider';
 import { ErrorBoundary } from '../components/app/ErrorBoundary';
 import { ToastHost } from '../components/app/ToastHost';
 import { ErrorState } from '../components/common/QueryView';
+import { SheetQueue } from '../components/common/SheetQueue';
 import { useAppContext } from '../hooks/usePlatform';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { useColours } from '../hooks/useTheme';
@@ -44,19 +45,21 @@ export function RootNavigator(): ReactElement {
   return (
     <View key={status} style={[styles.root, { backgroundColor: background }]}>
       <ErrorBoundary>
-        <ConfirmationProvider>
-          {status === 'starting' ? (
-            <Startup />
-          ) : (
-            <NavigationContainer theme={theme}>
-              {status === 'unlocked' ? (
-                <UnlockedApp />
-              ) : (
-                <LockStack isFirstRun={status === 'firstRun'} />
-              )}
-            </NavigationContainer>
-          )}
-        </ConfirmationProvider>
+        <SheetQueue>
+          <ConfirmationProvider>
+            {status === 'starting' ? (
+              <Startup />
+            ) : (
+              <NavigationContainer theme={theme}>
+                {status === 'unlocked' ? (
+                  <UnlockedApp />
+                ) : (
+                  <LockStack isFirstRun={status === 'firstRun'} />
+                )}
+              </NavigationContainer>
+            )}
+          </ConfirmationProvider>
+        </SheetQueue>
       </ErrorBoundary>
       <ToastHost />
     </View>

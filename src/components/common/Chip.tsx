@@ -54,6 +54,11 @@ export function Chip({ label, onPress, icon, isSelected, hasMenu, onClear }: Pro
   );
 }
 
+/** Wraps its chips, so that all of them are visible. */
+export function ChipGroup({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles().group}>{children}</View>;
+}
+
 /** Scrolls its chips from one screen edge to the other. */
 export function ChipRow({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
@@ -89,6 +94,7 @@ const useStyles = createStyleHook(colours =>
     },
     beforeClear: { paddingRight: 0 },
     label: { maxWidth: 220 },
+    group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     row: {
       flexGrow: 0,
       flexShrink: 0,

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../constants/layout';
+import { useBackButton } from '../../hooks/useBackButton';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -14,7 +15,7 @@ export interface ScreenHeaderProps {
   subtitle?: ReactNode;
   /** `IconButton`s at the right edge. */
   actions?: ReactNode;
-  /** Replaces going back. */
+  /** Replaces going back, for Android's back button too. */
   onBack?: () => void;
 }
 
@@ -28,6 +29,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTab = kind === 'tab';
+  useBackButton(useIsFocused() && onBack !== undefined, () => onBack?.());
   return (
     <View style={styles.header}>
       {!isTab && (

@@ -10,8 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { RADIUS, SCREEN_MARGIN } from '../../constants/layout';
+import { useBackButton } from '../../hooks/useBackButton';
 import { createStyleHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { SheetQueue, useIsFirstSheet } from './SheetQueue';
 
 export interface SheetState {
   isVisible: boolean;
@@ -25,13 +27,15 @@ interface Props extends SheetState, PropsWithChildren {
   header?: ReactNode;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
-  /** Called after the closing animation. iOS cannot present another sheet or picker before it. */
+  /** Called after the closing animation. iOS cannot present a picker or share sheet before it. */
   onHidden?: () => void;
   /** If `false`, neither a swipe, the backdrop nor the back button closes the sheet. */
   isDismissible?: boolean;
-  /** Set for a sheet beside the navigator. It needs no native modal, so it can open at any time. */
+  /** Set for a sheet beside the navigator. It needs no native modal, so it can open mid-transition. */
   isAtRoot?: boolean;
 }
+
+type Phase = 'hidden' | 'queued' | 'shown' | 'hiding' | 'dismissed' | 'closed';
 
 export function Sheet({
   isVisible,
@@ -41,20 +45,26 @@ export function Sheet({
   header,
   footer,
   isDismissible = true,
-  isAtRoot,
+  isAtRoot = false,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef<ActionSheetRef>(null);
-  const [phase, setPhase] = useState<'hidden' | 'shown' | 'hiding' | 'dismissed' | 'closed'>(
-    'hidden',
-  );
+  const [phase, setPhase] = useState<Phase>('hidden');
+  const isFirstSheet = useIsFirstSheet(isVisible || phase !== 'hidden');
+
+  // A native modal consumes the back button itself.
+  useBackButton(isAtRoot && phase === 'shown', () => isDismissible && onClose());
 
   // ActionSheet is imperative and keeps the `onClose` of the render in which hiding began, so its
   // callback only records a phase, and this effect acts on it with the current props.
   useEffect(() => {
     if (phase === 'hidden' && isVisible) {
+      setPhase('queued');
+    } else if (phase === 'queued' && !isVisible) {
+      setPhase('closed');
+    } else if (phase === 'queued' && isFirstSheet) {
       Keyboard.dismiss();
       sheetRef.current?.show();
       setPhase('shown');
@@ -68,7 +78,7 @@ export function Sheet({
       onHidden?.();
       setPhase('hidden');
     }
-  }, [isVisible, onClose, onHidden, phase]);
+  }, [isFirstSheet, isVisible, onClose, onHidden, phase]);
 
   // A second tap during the closing animation must not act again.
   const isInert = phase === 'hiding';
@@ -77,6 +87,7 @@ export function Sheet({
     <ActionSheet
       ref={sheetRef}
       isModal={!isAtRoot}
+      closeOnPressBack={!isAtRoot}
       closable={isDismissible}
       gestureEnabled={isDismissible}
       headerAlwaysVisible
@@ -100,7 +111,7 @@ export function Sheet({
           {header}
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+          <SheetQueue>{children}</SheetQueue>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

@@ -6,7 +6,7 @@ import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { DateRange, IsoDate } from '../../types/primitives';
 import { Button } from '../common/Button';
-import { Chip, ChipRow } from '../common/Chip';
+import { Chip, ChipGroup } from '../common/Chip';
 import { Sheet, type SheetState } from '../common/Sheet';
 import { MonthCalendar } from './MonthCalendar';
 
@@ -34,7 +34,7 @@ function DateRangePicker({ value, onChange }: PickerProps): ReactElement {
     dates.length > 0 ? { startDate: dates[0], endDate: dates[dates.length - 1] } : null;
   return (
     <>
-      <ChipRow>
+      <ChipGroup>
         {PRESET_NAMES.map(name => (
           <Chip
             key={name}
@@ -42,7 +42,7 @@ function DateRangePicker({ value, onChange }: PickerProps): ReactElement {
             onPress={() => onChange(PRESETS[name](today))}
           />
         ))}
-      </ChipRow>
+      </ChipGroup>
       <MonthCalendar
         selection={selection}
         onDatePress={date => setDates(dates.length === 1 ? [...dates, date].sort() : [date])}

@@ -71,6 +71,7 @@ export const useFieldStyles = createStyleHook(colours =>
       backgroundColor: colours.surface,
     },
     focused: { borderColor: colours.primary },
+    readOnly: { borderColor: colours.divider, backgroundColor: colours.divider },
     invalid: { borderColor: colours.error },
   }),
 );

@@ -36,6 +36,7 @@ export function TextField({
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focused,
+          inputProps.readOnly && fieldStyles.readOnly,
           !!errorMessage && fieldStyles.invalid,
         ]}
       >

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useListGroupsQuery } from '../../store/api/groupsApi';
 import type { GroupKind } from '../../types/group';
-import { Chip } from '../common/Chip';
+import { Chip, ChipGroup } from '../common/Chip';
 import type { ControlProps } from '../forms/bindField';
 import { FieldFrame } from '../forms/FieldFrame';
 import { NewGroupSheet } from './GroupNameSheet';
@@ -19,7 +18,7 @@ export function GroupField({ kind, value, onChange }: Props): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   return (
     <FieldFrame label={t('groups.label')}>
-      <View style={styles.chips}>
+      <ChipGroup>
         {[...groups, { id: null, name: t('groups.none') }].map(({ id, name }) => (
           <Chip
             key={id}
@@ -30,7 +29,7 @@ export function GroupField({ kind, value, onChange }: Props): ReactElement {
           />
         ))}
         <Chip icon="plus" label={t('groups.add')} onPress={() => setIsAdding(true)} />
-      </View>
+      </ChipGroup>
       <NewGroupSheet
         kind={kind}
         isVisible={isAdding}
@@ -40,5 +39,3 @@ export function GroupField({ kind, value, onChange }: Props): ReactElement {
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 } });

@@ -61,7 +61,7 @@ export function BatchItemsField({
           isVisible={edit.isVisible}
           onChange={item => applyEdit(edit, item)}
           onClose={closeEditor}
-          onHidden={() => setEdit(null)}
+          onHidden={() => setEdit(current => (current?.isVisible ? current : null))}
         />
       )}
     </>
