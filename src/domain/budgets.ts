@@ -10,9 +10,11 @@ export type BudgetStatus = 'ok' | 'warning' | 'exceeded';
 /** A category's expenses in the period of its budget, or in the month if it has none. */
 export interface CategorySpending extends Category {
   period: Period;
-  /** The currency of `spentMinor` and `budgetMinor`. */
+  /** The currency of the amounts below. */
   currency: CurrencyCode;
   spentMinor: number;
+  /** Income in the category. It does not affect the budget. */
+  receivedMinor: number;
   budgetMinor: number | null;
 }
 
@@ -25,6 +27,10 @@ export type BudgetTotal = Pick<BudgetUse, 'period' | 'currency' | 'spentMinor' |
 
 export function hasBudget(spending: CategorySpending): spending is BudgetUse {
   return spending.budgetMinor !== null;
+}
+
+export function hasOnlyIncome(spending: CategorySpending): boolean {
+  return spending.budgetMinor === null && spending.spentMinor === 0 && spending.receivedMinor > 0;
 }
 
 /** `ok` under 80 %, `warning` from 80 % to 100 %, `exceeded` above. */

@@ -37,6 +37,24 @@ describe('acceptance check 6', () => {
   });
 });
 
+describe('Budgets', () => {
+  it('shows what an income category has received', async () => {
+    const context = await createTestContext();
+    const category = await createCategory(context, { name: 'Salary' });
+    await createRule(context, { value: 'Employer', categoryId: category.id });
+    await importEntries(context, await createAccount(context), [
+      { counterpartyName: 'Employer', bookingDate: '2027-03-01', amountMinor: 315000 },
+    ]);
+    await renderUnlockedApp(context);
+
+    await pressElement('tab', 'Budgets');
+
+    expect(await screen.findByRole('button', { name: /Salary/ })).toHaveTextContent(
+      'Salary+3,150.00 €',
+    );
+  });
+});
+
 describe('acceptance check 7', () => {
   it('shows the sums of the year after switching from Month to Year', async () => {
     await openTab('Analysis');
@@ -46,7 +64,7 @@ describe('acceptance check 7', () => {
 
     await waitFor(() =>
       expect(screen.getByRole('summary')).toHaveTextContent(
-        'Income+3,150.00 €Expenses−212.50 €Left over2,937.50 €',
+        '2027 · All accountsIncome+3,150.00 €Expenses−212.50 €Left over2,937.50 €',
       ),
     );
   });

@@ -1,7 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as transactionRowModule from '../../src/components/transactions/TransactionRow';
+import { listCategories } from '../../src/database/categoryRepository';
 import { listRules } from '../../src/database/ruleRepository';
 import { listSplitLines } from '../../src/database/splitRepository';
+import { mockBackButton } from '../helpers/backButton';
 import { fillField, pressButton, pressElement, renderUnlockedApp } from '../helpers/renderApp';
 import { createTestContext } from '../helpers/testContext';
 import {
@@ -20,8 +22,8 @@ async function openTransactions(entries) {
   return context;
 }
 
-async function runRowAction(name, actionName, role = 'button') {
-  fireEvent(await screen.findByRole(role, { name }), 'accessibilityAction', {
+async function runRowAction(name, actionName) {
+  fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 }
@@ -110,7 +112,7 @@ describe('categorising', () => {
       ['Aldi', 'Lidl', 'Kino'].map(counterpartyName => ({ counterpartyName })),
     );
     await runRowAction(/Aldi/, 'select');
-    await runRowAction(/Lidl/, 'select', 'checkbox');
+    await pressElement('checkbox', /Lidl/);
 
     await pressButton('Categorise');
     await pressElement('radio', 'Groceries');
@@ -118,6 +120,30 @@ describe('categorising', () => {
     await screen.findByText('Uncategorised · 1');
     const rows = await listAllTransactions(context);
     expect(rows.map(row => row.isManualCategory)).toEqual([true, true, false]);
+  });
+
+  it('leaves selection mode, not the list, on the back button', async () => {
+    const pressBackButton = mockBackButton();
+    await openTransactions([{}]);
+    await runRowAction(/Kaufhaus/, 'select');
+
+    await pressBackButton();
+
+    expect(await screen.findByRole('button', { name: /Kaufhaus/ })).toBeOnTheScreen();
+  });
+
+  it('assigns a category that is created in the picker', async () => {
+    const context = await openTransactions([{}]);
+    await runRowAction(/Kaufhaus/, 'categorise');
+    fireEvent.changeText(await screen.findByPlaceholderText('Search, or type a new name'), 'Pets ');
+
+    await pressButton(/^Create “Pets”/);
+
+    await waitFor(async () => {
+      const [{ categoryId }] = await listAllTransactions(context);
+      const categories = await listCategories(context.database);
+      expect(categories.find(({ id }) => id === categoryId)?.name).toBe('Pets');
+    });
   });
 
   it('creates a rule from "Always use this category"', async () => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { selectFlow } from '../../domain/analysis/flowTotals';
 import type { Period } from '../../domain/periods';
 import type { AnalysisScope } from '../../hooks/useAnalysisScope';
+import { usePeriodLabel } from '../../hooks/usePeriodLabel';
 import { useGetTrendQuery } from '../../store/api/analysisApi';
 import type { Analysis } from '../../types/analysis';
 import type { TransactionFilter } from '../../types/transaction';
@@ -36,6 +37,7 @@ interface Props {
 export function AnalysisReport({ analysis, scope, chartRef }: Props): ReactElement {
   const { t } = useTranslation(['analysis', 'transactions']);
   const { navigate } = useNavigation();
+  const getPeriodLabel = usePeriodLabel();
   const [chartName, setChartName] = useState<(typeof CHART_NAMES)[number]>('expense');
   const trendQuery = useGetTrendQuery(
     { filter: scope.filter, period: scope.period },
@@ -47,6 +49,11 @@ export function AnalysisReport({ analysis, scope, chartRef }: Props): ReactEleme
     (count, total) => count + total.unconvertedCount,
     0,
   );
+  const scopeLabels = [
+    getPeriodLabel(scope.period),
+    scope.accountSelection.group?.name ?? t('allAccounts'),
+    scope.categorySelection.group?.name,
+  ].filter(label => label !== undefined);
 
   function openTransactions(filter: TransactionFilter): void {
     navigate('Transactions', {
@@ -91,7 +98,7 @@ export function AnalysisReport({ analysis, scope, chartRef }: Props): ReactEleme
               {points => <TrendChart points={points} />}
             </QueryView>
           )}
-          <FlowTotalsRow analysis={analysis} />
+          <FlowTotalsRow title={scopeLabels.join(' · ')} analysis={analysis} />
         </Card>
       </View>
       {unconvertedCount > 0 && (

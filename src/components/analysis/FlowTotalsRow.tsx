@@ -6,37 +6,46 @@ import type { Analysis } from '../../types/analysis';
 import { AmountText } from '../common/AmountText';
 import { AppText } from '../common/AppText';
 
-export function FlowTotalsRow({
-  analysis: { flowTotals, currency },
-}: {
+interface Props {
+  /** Names the period and the filters, which a shared image would otherwise lack. */
+  title: string;
   analysis: Analysis;
-}): ReactElement {
+}
+
+export function FlowTotalsRow({ title, analysis: { flowTotals, currency } }: Props): ReactElement {
   const { t } = useTranslation('analysis');
   const columnWidth = useCardContentWidth() / 3;
+  const balanceMinor = flowTotals.income + flowTotals.expense;
   const columns = [
     { name: 'income', amountMinor: flowTotals.income },
     { name: 'expense', amountMinor: flowTotals.expense },
-    { name: 'balance', amountMinor: flowTotals.income + flowTotals.expense },
+    { name: balanceMinor < 0 ? 'shortfall' : 'balance', amountMinor: balanceMinor },
   ] as const;
   return (
-    <View role="summary" accessible style={styles.row}>
-      {columns.map(({ name, amountMinor }) => (
-        <View key={name} style={styles.column}>
-          <AppText variant="caption" colour="textSecondary">
-            {t(`totals.${name}`)}
-          </AppText>
-          <AmountText
-            isSigned={name === 'income'}
-            money={{ amountMinor, currency }}
-            maxWidth={columnWidth - 6}
-          />
-        </View>
-      ))}
+    <View role="summary" accessible style={styles.summary}>
+      <AppText variant="label" isCentred>
+        {title}
+      </AppText>
+      <View style={styles.row}>
+        {columns.map(({ name, amountMinor }) => (
+          <View key={name} style={styles.column}>
+            <AppText variant="caption" colour="textSecondary">
+              {t(`totals.${name}`)}
+            </AppText>
+            <AmountText
+              isSigned={name === 'income'}
+              money={{ amountMinor, currency }}
+              maxWidth={columnWidth - 6}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { gap: 6 },
   row: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center' },
 });

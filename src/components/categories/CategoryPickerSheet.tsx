@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { buildGroupSections } from '../../domain/groups';
 import { normaliseText } from '../../domain/text';
 import { useListCategoriesQuery } from '../../store/api/categoriesApi';
@@ -9,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { OptionRow } from '../common/OptionSheet';
 import { Sheet, type SheetState } from '../common/Sheet';
 import { SearchField } from '../forms/SearchField';
+import { NewCategoryRow } from './NewCategoryRow';
 import { useCategoryAppearance } from './useCategoryAppearance';
 
 interface Props extends SheetState {
@@ -16,6 +18,8 @@ interface Props extends SheetState {
   /** `null` is uncategorised; `undefined` marks no row. */
   value?: string | null;
   excludedId?: string;
+  /** Offers the search text as the name of a new category. */
+  allowsCreation?: boolean;
   onChange: (categoryId: string | null) => void;
 }
 
@@ -23,6 +27,7 @@ export function CategoryPickerSheet({
   title,
   value,
   excludedId,
+  allowsCreation = true,
   onChange,
   ...sheetState
 }: Props): ReactElement {
@@ -34,6 +39,16 @@ export function CategoryPickerSheet({
   const matches = categories.filter(
     ({ id, name }) => id !== excludedId && normaliseText(name).includes(normaliseText(searchText)),
   );
+  const newName = searchText.trim().slice(0, MAX_NAME_LENGTH);
+  const canCreate =
+    allowsCreation &&
+    newName !== '' &&
+    !categories.some(({ name }) => normaliseText(name) === normaliseText(newName));
+
+  function selectCategory(categoryId: string | null): void {
+    sheetState.onClose();
+    onChange(categoryId);
+  }
 
   function renderOption(categoryId: string | null): ReactElement {
     return (
@@ -41,10 +56,7 @@ export function CategoryPickerSheet({
         key={categoryId}
         {...getAppearance(categoryId)}
         isSelected={categoryId === value}
-        onPress={() => {
-          sheetState.onClose();
-          onChange(categoryId);
-        }}
+        onPress={() => selectCategory(categoryId)}
       />
     );
   }
@@ -53,7 +65,13 @@ export function CategoryPickerSheet({
     <Sheet
       {...sheetState}
       title={title ?? t('choose')}
-      header={<SearchField placeholder={t('search')} value={searchText} onChange={setSearchText} />}
+      header={
+        <SearchField
+          placeholder={t(allowsCreation ? 'searchOrCreate' : 'search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
       onHidden={() => setSearchText('')}
     >
       {buildGroupSections(groups, matches).map(({ group, members }) => (
@@ -65,7 +83,8 @@ export function CategoryPickerSheet({
         </View>
       ))}
       {searchText === '' && renderOption(null)}
-      {searchText !== '' && matches.length === 0 && (
+      {canCreate && <NewCategoryRow name={newName} onCreate={selectCategory} />}
+      {searchText !== '' && matches.length === 0 && !canCreate && (
         <AppText colour="textSecondary" isCentred>
           {t('common:noMatches')}
         </AppText>

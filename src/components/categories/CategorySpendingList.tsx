@@ -29,7 +29,11 @@ function CategoryMenu({
           title: t('showTransactions'),
           onPress: () =>
             navigate('Transactions', {
-              filter: { categoryIds: [id], dateRange: period, flow: 'expense' },
+              filter: {
+                categoryIds: [id],
+                dateRange: period,
+                flow: hasBudget(spending) ? 'expense' : undefined,
+              },
             }),
         },
         {

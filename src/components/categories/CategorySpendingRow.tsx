@@ -4,6 +4,7 @@ import {
   getBudgetStatus,
   getUsedPercent,
   hasBudget,
+  hasOnlyIncome,
   type BudgetUse,
   type CategorySpending,
 } from '../../domain/budgets';
@@ -59,7 +60,11 @@ export function CategorySpendingRow({ spending, onPress }: Props): ReactElement 
         {...rowProps}
         isSingleLine
         trailing={
-          <AmountText money={spent} colour={spent.amountMinor === 0 ? 'textSecondary' : 'text'} />
+          hasOnlyIncome(spending) ? (
+            <AmountText isSigned money={{ amountMinor: spending.receivedMinor, currency }} />
+          ) : (
+            <AmountText money={spent} colour={spent.amountMinor === 0 ? 'textSecondary' : 'text'} />
+          )
         }
         onPress={onPress}
       />

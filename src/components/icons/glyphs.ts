@@ -68,7 +68,7 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanFace from 'lucide-react-native/icons/scan-face';
@@ -180,7 +180,7 @@ export const GLYPHS = {
   plane: Plane,
   plus: Plus,
   'qr-code': QrCode,
-  receipt: Receipt,
+  receipt: ReceiptEuro,
   'refresh-cw': RefreshCw,
   repeat: Repeat,
   'scan-face': ScanFace,

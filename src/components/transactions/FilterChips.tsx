@@ -82,6 +82,7 @@ export const FilterChips = memo(function FilterChipRow({
         onChange={value => changeFilter({ dateRange: value })}
       />
       <CategoryPickerSheet
+        allowsCreation={false}
         isVisible={openSheet === 'category'}
         onClose={closeSheet}
         value={categoryId}

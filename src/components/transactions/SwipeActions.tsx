@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useColours } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../icons/Icon';
@@ -13,16 +14,20 @@ export const SWIPE_ACTIONS = [
 
 export type SwipeActionName = (typeof SWIPE_ACTIONS)[number]['name'];
 
-/** Hidden from screen readers, which get the same actions on the row itself. */
-export function SwipeActions({
-  onAction,
-}: {
+interface Props {
+  /** 0 while the row is closed. */
+  progress: SharedValue<number>;
   onAction: (name: SwipeActionName) => void;
-}): ReactElement {
+}
+
+/** Hidden from screen readers, which get the same actions on the row itself. */
+export function SwipeActions({ progress, onAction }: Props): ReactElement {
   const { t } = useTranslation('transactions');
   const colours = useColours();
+  // Behind a closed row, the colours would show at its anti-aliased corners.
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.value > 0 ? 1 : 0 }));
   return (
-    <View aria-hidden style={styles.actions}>
+    <Animated.View aria-hidden style={[styles.actions, visibility]}>
       {SWIPE_ACTIONS.map(({ name, icon, background, foreground }) => (
         <Pressable
           key={name}
@@ -39,7 +44,7 @@ export function SwipeActions({
           </AppText>
         </Pressable>
       ))}
-    </View>
+    </Animated.View>
   );
 }
 

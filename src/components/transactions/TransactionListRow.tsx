@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
@@ -7,11 +7,55 @@ import { RADIUS } from '../../constants/layout';
 import { createStyleHook } from '../../hooks/useTheme';
 import type { TransactionId, TransactionListItem } from '../../types/transaction';
 import { Divider } from '../common/Card';
+import { Touchable } from '../common/Touchable';
 import { SWIPE_ACTIONS, SwipeActions, type SwipeActionName } from './SwipeActions';
 import { TransactionRow } from './TransactionRow';
 
 export type RowActionName = SwipeActionName | 'open' | 'select';
 export type RowActionHandler = (name: RowActionName, transactionId: TransactionId) => void;
+
+interface SwipeableProps extends PropsWithChildren {
+  transactionId: TransactionId;
+  onAction: RowActionHandler;
+}
+
+function SwipeableRow({ transactionId, onAction, children }: SwipeableProps): ReactElement {
+  const { t } = useTranslation('transactions');
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const actionNames = [...SWIPE_ACTIONS.map(action => action.name), 'select' as const];
+
+  // FlashList reuses a row for another transaction, which must not inherit an open swipe.
+  useEffect(() => swipeableRef.current?.reset(), [transactionId]);
+
+  function runSwipeAction(name: SwipeActionName): void {
+    swipeableRef.current?.close();
+    onAction(name, transactionId);
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={progress => (
+        <SwipeActions progress={progress} onAction={runSwipeAction} />
+      )}
+    >
+      <Pressable
+        role="button"
+        accessibilityActions={actionNames.map(name => ({ name, label: t(`actions.${name}`) }))}
+        onAccessibilityAction={event =>
+          onAction(event.nativeEvent.actionName as RowActionName, transactionId)
+        }
+        onPress={() => onAction('open', transactionId)}
+        onLongPress={() => onAction('select', transactionId)}
+        style={({ pressed }) => [styles.row, pressed && styles.highlighted]}
+      >
+        {children}
+      </Pressable>
+    </Swipeable>
+  );
+}
 
 /** The item's fields are separate props, so a row that a new query returns unchanged is not rendered. */
 interface Props extends TransactionListItem {
@@ -22,53 +66,37 @@ interface Props extends TransactionListItem {
   onAction: RowActionHandler;
 }
 
-export const TransactionListRow = memo(function SwipeableRow({
+export const TransactionListRow = memo(function CardRow({
   isFirst,
   isLast,
   isSelected,
   onAction,
   ...item
 }: Props): ReactElement {
-  const { t } = useTranslation('transactions');
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSelecting = isSelected !== undefined;
-  const actionNames = [...SWIPE_ACTIONS.map(action => action.name), 'select' as const];
-
-  // FlashList reuses a row for another transaction, which must not inherit an open swipe.
-  useEffect(() => swipeableRef.current?.reset(), [item.id, isSelecting]);
-
-  function runSwipeAction(name: SwipeActionName): void {
-    swipeableRef.current?.close();
-    onAction(name, item.id);
-  }
-
+  const divider = !isFirst && <Divider />;
   return (
     <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
-      <Swipeable
-        ref={swipeableRef}
-        enabled={!isSelecting}
-        overshootRight={false}
-        renderRightActions={() => <SwipeActions onAction={runSwipeAction} />}
-      >
-        <Pressable
-          role={isSelecting ? 'checkbox' : 'button'}
+      {isSelected === undefined ? (
+        <SwipeableRow transactionId={item.id} onAction={onAction}>
+          {divider}
+          <TransactionRow item={item} />
+        </SwipeableRow>
+      ) : (
+        <Touchable
+          role="checkbox"
           aria-checked={isSelected}
-          accessibilityActions={actionNames.map(name => ({ name, label: t(`actions.${name}`) }))}
-          onAccessibilityAction={event =>
-            onAction(event.nativeEvent.actionName as RowActionName, item.id)
-          }
-          onPress={() => onAction(isSelecting ? 'select' : 'open', item.id)}
-          onLongPress={() => onAction('select', item.id)}
-          style={({ pressed }) => [styles.row, (pressed || isSelected) && styles.highlighted]}
+          onPress={() => onAction('select', item.id)}
+          style={[styles.row, isSelected && styles.highlighted]}
         >
-          {!isFirst && <Divider />}
+          {divider}
           <TransactionRow
             item={item}
-            {...(isSelecting && { icon: isSelected ? 'circle-check' : 'circle', tint: undefined })}
+            icon={isSelected ? 'circle-check' : 'circle'}
+            tint={undefined}
           />
-        </Pressable>
-      </Swipeable>
+        </Touchable>
+      )}
     </View>
   );
 });

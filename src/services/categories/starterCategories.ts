@@ -180,6 +180,13 @@ export const STARTER_GROUPS: StarterGroup[] = [
         counterpartyContains: ['Finanzamt', 'Bundeskasse'],
         purposeContains: ['Kontoführung'],
       },
+      // A club receives these fees, and a household pays them.
+      {
+        name: { de: 'Mitgliedsbeiträge', en: 'Membership fees' },
+        icon: 'users',
+        colour: 'green',
+        purposeContains: ['Mitgliedsbeitrag'],
+      },
     ],
   },
   {
@@ -190,12 +197,6 @@ export const STARTER_GROUPS: StarterGroup[] = [
         icon: 'briefcase',
         colour: 'teal',
         purposeContains: ['Gehalt', 'Bezüge'],
-      },
-      {
-        name: { de: 'Mitgliedsbeiträge', en: 'Membership fees' },
-        icon: 'users',
-        colour: 'green',
-        purposeContains: ['Mitgliedsbeitrag'],
       },
       {
         name: { de: 'Zinsen', en: 'Interest' },
