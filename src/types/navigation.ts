@@ -52,7 +52,8 @@ export type AppStackParameters = {
   NetWorth: undefined;
 
   AddAccount: undefined;
-  NewAccount: { type: AccountType };
+  /** With `returnsToOrigin`, saving goes back one screen instead of to the tabs. */
+  NewAccount: { type: AccountType; returnsToOrigin?: boolean };
   EditAccount: { accountId: string };
   AccountDetail: { accountId: string };
   ArrangeAccounts: undefined;

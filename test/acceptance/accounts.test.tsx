@@ -27,6 +27,29 @@ describe('acceptance check 1', () => {
   });
 });
 
+describe('a new account', () => {
+  it('continues with the file import if it is a PayPal account', async () => {
+    await renderUnlockedApp(await createTestContext());
+    await pressButton('Add your first account');
+    await pressButton(/^PayPal/);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Bring your PayPal activity along')).toBeOnTheScreen();
+  });
+
+  it('returns to the cash transaction that needed it', async () => {
+    await renderUnlockedApp(await createTestContext());
+    await pressButton('New payment');
+    await pressButton('Add cash transaction');
+    await pressButton('Add cash account');
+
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Paid to')).toBeOnTheScreen();
+  });
+});
+
 describe('Accounts', () => {
   it('converts a foreign balance through the cross rate', async () => {
     const context = await createTestContext();

@@ -93,7 +93,7 @@ describe('advisor orders', () => {
     await fillField('TAN', TEST_TAN);
     await pressButton('Confirm');
 
-    expect(await screen.findByText('Order sent')).toBeOnTheScreen();
+    expect(await screen.findByText('Order approved')).toBeOnTheScreen();
   });
 
   it('says that approval is not available at another bank', async () => {

@@ -65,6 +65,37 @@ describe('acceptance check 3', () => {
   });
 });
 
+describe('a sent transfer', () => {
+  it('lowers the shown balance after "Update account"', async () => {
+    await openForm((await createPaymentContext()).context, 'Transfer');
+    await fillTransfer();
+    await reviewAndSend();
+    await confirmWithTan();
+
+    await pressButton('Update account');
+
+    expect(await screen.findByText(/^5,963\.87/)).toBeOnTheScreen();
+  });
+});
+
+describe('a mistyped TAN', () => {
+  it('can be followed by a second attempt, which pays once', async () => {
+    const { context, bank, fakeAccount } = await createPaymentContext();
+    await openForm(context, 'Transfer');
+    await fillTransfer();
+    await reviewAndSend();
+    await fillField('TAN', '000000');
+    await pressButton('Confirm');
+
+    await pressButton('Try again');
+    await screen.findByRole('heading', { name: 'Review' });
+    await pressButton('Send');
+    await confirmWithTan();
+
+    expect(bank.listBookedEntries(fakeAccount)).toMatchObject([{ amountMinor: -248_50 }]);
+  });
+});
+
 describe('acceptance check 12', () => {
   it('shows cached balances with their time and disables Send while offline', async () => {
     const { context } = await createPaymentContext();
@@ -199,11 +230,11 @@ describe('an unknown outcome', () => {
     await pressButton('1 order has an unknown outcome');
     await pressButton(/^Radwerk/);
     await screen.findByText('Check your account before sending again');
-    expect(screen.queryByRole('button', { name: 'Send again' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Try again|Use as a template/ })).toBeNull();
 
-    await pressButton('Refresh account');
+    await pressButton('Update account');
 
-    expect(await screen.findByText('Confirmed by a booking on your account')).toBeOnTheScreen();
+    expect(await screen.findByText('Confirmed by a transaction on your account')).toBeOnTheScreen();
   });
 });
 

@@ -20,7 +20,7 @@ async function captureApproval(app: SceneContext): Promise<void> {
   await page.getByText(t('logins:prompt.tanTitle')).waitFor();
   await captureScreen('tan');
   await submitTan(app);
-  await page.getByText(t('payments:result.titles.sent')).waitFor();
+  await page.getByText(t('advisor:approvedTitle')).waitFor();
   await captureScreen('result');
 }
 

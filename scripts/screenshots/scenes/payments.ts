@@ -34,7 +34,7 @@ async function captureTransfers(app: SceneContext): Promise<void> {
   await captureText(app, t('logins:prompt.approvalTitle'), 'approval');
   await captureText(app, t('payments:result.titles.sent'), 'sent');
 
-  await pressButton(t('payments:result.sendAgain'));
+  await pressButton(t('payments:result.useAsTemplate'));
   await pressButton(t('payments:form.reviewTransfer'));
   await captureText(app, t('payments:warnings.duplicate.title'), 'duplicate');
   await pressButton(t('payments:review.send'));
@@ -64,8 +64,7 @@ async function captureRefusals(app: SceneContext): Promise<void> {
   await captureText(app, t('payments:payeeCheck.noMatch.title'), 'no-match');
   await pressButton(t('payments:review.doNotSend'));
   await captureText(app, t('payments:result.titles.failed'), 'failed');
-  await pressButton(t('payments:result.sendAgain'));
-  await pressButton(t('payments:form.reviewTransfer'));
+  await pressButton(t('retry'));
   await pressButton(t('payments:review.send'));
   await pressButton(t('payments:review.sendAnyway'));
   await captureText(app, t('logins:prompt.tanTitle'), 'tan-photo');

@@ -42,7 +42,9 @@ export const scenes: Scene[] = [
       await fillField(t('transactions:split.amount', { number: 2 }), '2');
       await pressButton(t('categories:choose'));
       await captureScreen('category-picker');
-      await page.getByRole('radio').nth(2).click();
+      await fillField(t('search'), 'Garten');
+      await captureScreen('new-category');
+      await pressButton(new RegExp(t('categories:create', { name: 'Garten' })));
       await captureScreen('split');
       await pressButton(t('close'));
       await pressButton(t('discard.confirm'));
@@ -51,6 +53,8 @@ export const scenes: Scene[] = [
         .getByRole('button', { name: /supermarkt/i })
         .nth(2)
         .click({ delay: 900 });
+      await page.getByRole('checkbox', { checked: false }).first().click();
+      await page.getByText(t('transactions:selection.count', { count: 2 })).waitFor();
       await captureScreen('selection');
       await pressButton(t('close'));
       await pressButton(t('back'));

@@ -1,6 +1,7 @@
 import type { Scene } from '../scene';
 
 const PASSWORD = 'screenshot password';
+const LOCKOUT_ATTEMPT_COUNT = 5;
 
 export const scenes: Scene[] = [
   {
@@ -28,6 +29,12 @@ export const scenes: Scene[] = [
       await pressButton(t('unlock:submit'));
       await page.getByText(t('unlock:errors.wrongPassword')).waitFor();
       await captureScreen('wrong-password');
+      for (let attemptCount = 1; attemptCount < LOCKOUT_ATTEMPT_COUNT; attemptCount++) {
+        await passwordField.fill(`wrong password ${attemptCount}`);
+        await pressButton(t('unlock:submit'));
+        await page.getByRole('alert').waitFor();
+      }
+      await captureScreen('lockout');
       await pressButton(t('unlock:forgot.title'));
       await captureScreen('forgot-password');
       await pressButton(t('unlock:forgot.startAgain'));

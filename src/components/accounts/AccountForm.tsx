@@ -16,6 +16,8 @@ import { SelectField } from '../forms/SelectField';
 import { GroupField } from '../groups/GroupField';
 import { ACCOUNT_TILES } from './accountAppearance';
 
+const TYPES_WITHOUT_IBAN: Account['type'][] = ['cash', 'paypal'];
+
 export type AccountFormFields = Pick<
   Account,
   'name' | 'type' | 'currency' | 'groupId' | 'openingBalanceMinor' | 'iban'
@@ -86,19 +88,20 @@ export function AccountForm({ initialFields, mode, ...screenProps }: Props): Rea
       )}
       <SelectField {...bindField(form, 'type')} label={t('type')} options={typeOptions} />
       {mode === 'new' && <CurrencyField {...bindField(form, 'currency')} />}
-      {mode !== 'bank' && (form.watch('type') !== 'cash' || form.watch('iban') !== '') && (
-        <FormTextField
-          form={form}
-          name="iban"
-          isMonospaced
-          autoCapitalize="characters"
-          autoCorrect={false}
-          formatText={formatIban}
-          label={t('iban')}
-          labelDetail={t('common:optional')}
-          hint={t('form.ibanHint')}
-        />
-      )}
+      {mode !== 'bank' &&
+        (!TYPES_WITHOUT_IBAN.includes(form.watch('type')) || form.watch('iban') !== '') && (
+          <FormTextField
+            form={form}
+            name="iban"
+            isMonospaced
+            autoCapitalize="characters"
+            autoCorrect={false}
+            formatText={formatIban}
+            label={t('iban')}
+            labelDetail={t('common:optional')}
+            hint={t('form.ibanHint')}
+          />
+        )}
       <GroupField kind="account" {...bindField(form, 'groupId')} />
     </FormScreen>
   );

@@ -42,7 +42,10 @@ function FileRow({
       dateText={`${t('payments:paymentCount', { count: file.itemCount })} · ${formatDate(file.executeOn)}`}
       badge={
         status !== 'draft' && (
-          <Badge tone={STATUS_APPEARANCES[status].tone} label={t(`payments:statuses.${status}`)} />
+          <Badge
+            tone={STATUS_APPEARANCES[status].tone}
+            label={t(status === 'sent' ? 'approved' : `payments:statuses.${status}`)}
+          />
         )
       }
       onPress={opening.run}

@@ -83,7 +83,7 @@ function useForecastDetails({
 export function OrderFacts({ detail }: { detail: OrderDetail }): ReactElement {
   const { order, account, flow } = detail;
   const { payload, executeOn, submittedAt } = order;
-  const { t } = useTranslation(['payments', 'advisor']);
+  const { t } = useTranslation(['payments', 'advisor', 'debits']);
   const { formatDate, formatDateTime } = useFormatters();
   const file = 'file' in payload ? payload.file : null;
   return (
@@ -102,7 +102,10 @@ export function OrderFacts({ detail }: { detail: OrderDetail }): ReactElement {
           label: t('fields.charges'),
           value: 'chargeBearer' in payload ? t(`charges.${payload.chargeBearer}.title`) : null,
         },
-        { label: t('fields.executionDate'), value: executeOn && formatDate(executeOn) },
+        {
+          label: t('scheme' in payload ? 'debits:fields.date' : 'fields.executionDate'),
+          value: executeOn && formatDate(executeOn),
+        },
         ...useDebitDetails('scheme' in payload ? payload : null),
         ...useForecastDetails(detail),
         { label: t('fields.submittedAt'), value: submittedAt ? formatDateTime(submittedAt) : null },

@@ -1,7 +1,9 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { PALETTE } from '../../constants/colours';
+import { findImmediateKind } from '../../domain/payments/orders';
 import { getOrderTemplate } from '../../domain/payments/templates';
 import { useAction } from '../../hooks/useAction';
 import { useBankRefresh } from '../../hooks/useBankRefresh';
@@ -61,34 +63,73 @@ function UnknownOutcomeActions({
   );
 }
 
+/** The update is not automatic: a bank can answer it with an approval request of its own. */
+function UpdateAccountButton({ loginId }: { loginId: string }): ReactElement {
+  const { t } = useTranslation('payments');
+  const navigation = useNavigation();
+  const refresh = useBankRefresh(loginId);
+
+  function refreshAndClose(): void {
+    refresh.run();
+    navigation.goBack();
+  }
+
+  return <Button variant="text" label={t('result.refresh')} onPress={refreshAndClose} />;
+}
+
+function isBalanceOutdated({ order, account }: OrderDetail): boolean {
+  return (
+    order.status === 'sent' &&
+    Boolean(findImmediateKind(order)) &&
+    (account.balanceUpdatedAt ?? 0) <= (order.submittedAt ?? 0)
+  );
+}
+
 /** An order can be repeated only once its outcome is known, and then only as a new order. */
 export function ResultActions({ detail }: { detail: OrderDetail }): ReactElement {
-  const { order, flow } = detail;
+  const { order, account, flow } = detail;
   const { t } = useTranslation(['payments', 'common']);
   const navigation = useNavigation();
   const [copyOrder] = useCopyOrderMutation();
-  const sendAgain = useAction(async () => {
-    const template = getOrderTemplate(order);
-    navigation.dispatch(
-      template
-        ? StackActions.replace('PaymentForm', { template })
-        : StackActions.replace('PaymentReview', {
-            orderId: await copyOrder({ orderId: order.id }).unwrap(),
-          }),
-    );
+  const template = getOrderTemplate(order);
+  const editCopy = (): void =>
+    navigation.dispatch(StackActions.replace('PaymentForm', { template }));
+  const reviewCopy = useAction(async () => {
+    const orderId = await copyOrder({ orderId: order.id }).unwrap();
+    navigation.dispatch(StackActions.replace('PaymentReview', { orderId }));
   });
   if (order.status === 'unknown') {
     return <UnknownOutcomeActions detail={detail} />;
   }
-  const hasFailed = order.status === 'failed' || order.status === 'rejected';
-  const isRepeatable =
-    hasFailed || (order.status !== 'awaitingTan' && flow === 'outgoing' && !order.sourceKey);
+  if (order.status === 'failed' || order.status === 'rejected') {
+    return (
+      <>
+        <Button label={t('common:retry')} onPress={reviewCopy.run} />
+        <View style={styles.row}>
+          {template && <Button variant="text" label={t('common:edit')} onPress={editCopy} />}
+          <Button variant="text" label={t('common:done')} onPress={navigation.goBack} />
+        </View>
+      </>
+    );
+  }
+  const isRepeatable = order.status !== 'awaitingTan' && flow === 'outgoing' && !order.sourceKey;
   return (
     <>
       <Button label={t('common:done')} onPress={navigation.goBack} />
+      {account.loginId !== null && isBalanceOutdated(detail) && (
+        <UpdateAccountButton loginId={account.loginId} />
+      )}
       {isRepeatable && (
-        <Button variant="text" label={t('result.sendAgain')} onPress={sendAgain.run} />
+        <Button
+          variant="text"
+          label={t('result.useAsTemplate')}
+          onPress={template ? editCopy : reviewCopy.run}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

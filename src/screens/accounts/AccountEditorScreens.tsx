@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountForm } from '../../components/accounts/AccountForm';
+import { AccountForm, type AccountFormFields } from '../../components/accounts/AccountForm';
 import { QueryScreen } from '../../components/common/QueryView';
 import {
   useAddAccountsMutation,
@@ -9,17 +9,36 @@ import {
 } from '../../store/api/accountsApi';
 import { useListGroupsQuery } from '../../store/api/groupsApi';
 import { useGetConversionQuery } from '../../store/api/ratesApi';
+import type { Account } from '../../types/account';
 import type { ScreenProps } from '../../types/navigation';
 import { combineQueries } from '../../utils/combineQueries';
 
 export function NewAccountScreen({ route, navigation }: ScreenProps<'NewAccount'>): ReactElement {
-  const { type } = route.params;
+  const { type, returnsToOrigin } = route.params;
   const { t } = useTranslation('accounts');
   const [addAccounts] = useAddAccountsMutation();
   const query = combineQueries({
     groups: useListGroupsQuery('account'),
     conversion: useGetConversionQuery(),
   });
+  const savedAccountRef = useRef<Account | null>(null);
+
+  async function saveAccount(fields: AccountFormFields): Promise<void> {
+    [savedAccountRef.current] = await addAccounts([{ ...fields, isManual: true }]).unwrap();
+  }
+
+  function openNextScreen(): void {
+    if (returnsToOrigin) {
+      navigation.goBack();
+      return;
+    }
+    navigation.popToTop();
+    // A PayPal account is filled from a file.
+    if (savedAccountRef.current?.type === 'paypal') {
+      navigation.navigate('ImportHistory', { accountId: savedAccountRef.current.id });
+    }
+  }
+
   return (
     <QueryScreen kind="form" title={t('form.newTitle')} query={query}>
       {({ groups, conversion }) => (
@@ -34,8 +53,8 @@ export function NewAccountScreen({ route, navigation }: ScreenProps<'NewAccount'
             openingBalanceMinor: 0,
             iban: null,
           }}
-          onSave={fields => addAccounts([{ ...fields, isManual: true }]).unwrap()}
-          onSaved={() => navigation.popToTop()}
+          onSave={saveAccount}
+          onSaved={openNextScreen}
         />
       )}
     </QueryScreen>

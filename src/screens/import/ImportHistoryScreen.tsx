@@ -30,7 +30,17 @@ interface Reading {
   content: HistoryContent;
 }
 
-function ImportResult({ insertedCount, knownCount, accountIds }: HistoryResult): ReactElement {
+interface ResultProps extends HistoryResult {
+  /** The account that the import was started from. Going back already leads to it. */
+  originAccountId?: string;
+}
+
+function ImportResult({
+  insertedCount,
+  knownCount,
+  accountIds,
+  originAccountId,
+}: ResultProps): ReactElement {
   const { t } = useTranslation(['files', 'common']);
   const navigation = useNavigation();
   const showTransactions = (): void =>
@@ -40,7 +50,13 @@ function ImportResult({ insertedCount, knownCount, accountIds }: HistoryResult):
       footer={
         <>
           <Button label={t('common:done')} onPress={navigation.goBack} />
-          <Button variant="text" label={t('history.showTransactions')} onPress={showTransactions} />
+          {accountIds.some(id => id !== originAccountId) && (
+            <Button
+              variant="text"
+              label={t('history.showTransactions')}
+              onPress={showTransactions}
+            />
+          )}
         </>
       }
     >
@@ -79,15 +95,16 @@ function ImportSteps({
   const rereadFile = useAction(readFile);
 
   if (result) {
-    return <ImportResult {...result} />;
+    return <ImportResult {...result} originAccountId={accountId} />;
   }
   if (!reading) {
+    const isPayPal = preferredAccount?.type === 'paypal';
     return (
       <FileStartScreen
         title={t('history.title')}
         icon="download"
-        heading={t('history.heading')}
-        message={t('history.message')}
+        heading={t(isPayPal ? 'history.payPalHeading' : 'history.heading')}
+        message={t(isPayPal ? 'history.payPalMessage' : 'history.message')}
         reader={reader}
       >
         <ListCard>

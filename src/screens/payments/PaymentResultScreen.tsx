@@ -71,13 +71,14 @@ function OutcomeNotice({ order }: { order: PaymentOrder }): ReactElement | null 
 
 function OrderResult({ detail }: { detail: OrderDetail }): ReactElement {
   const { order, account } = detail;
-  const { t } = useTranslation(['payments', 'logins']);
+  const { t } = useTranslation(['payments', 'logins', 'advisor']);
+  const isApproved = order.kind === 'advisorApproval' && order.status === 'sent';
   return (
     <Screen title={t('result.title')} footer={<ResultActions detail={detail} />}>
       <OrderHeadline detail={detail}>
         <StatusSymbol status={order.status} />
         <AppText role="heading" variant="title" isCentred>
-          {t(`result.titles.${order.status}`)}
+          {t(isApproved ? 'advisor:approvedTitle' : `result.titles.${order.status}`)}
         </AppText>
       </OrderHeadline>
       <OutcomeNotice order={order} />

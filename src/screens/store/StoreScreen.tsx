@@ -20,7 +20,7 @@ import { combineQueries } from '../../utils/combineQueries';
 
 export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactElement {
   const { productId: requiredProductId, accountId, debitForm } = route.params ?? {};
-  const { t } = useTranslation('store');
+  const { t } = useTranslation(['store', 'settings']);
   const isOnline = useIsOnline();
   const productsQuery = useListStoreProductsQuery(undefined, { skip: !isOnline });
   const query = combineQueries({
@@ -75,6 +75,12 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactE
         isDisabled={!isOnline}
         isLoading={restoration.isRunning}
         onPress={restoration.run}
+      />
+      <Button
+        variant="text"
+        icon="shield-check"
+        label={t('settings:privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
       />
     </Screen>
   );

@@ -57,7 +57,9 @@ export function NewTransactionScreen({
             >
               <Button
                 label={t('manual.noAccount.action')}
-                onPress={() => navigation.replace('NewAccount', { type: 'cash' })}
+                onPress={() =>
+                  navigation.navigate('NewAccount', { type: 'cash', returnsToOrigin: true })
+                }
               />
             </EmptyState>
           </Screen>
