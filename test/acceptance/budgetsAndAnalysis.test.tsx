@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BUDGET_GRADIENTS } from '../../src/constants/colours';
+import { listRules } from '../../src/database/ruleRepository';
 import { fillField, pressButton, pressElement, renderUnlockedApp } from '../helpers/renderApp';
 import { createTestContext } from '../helpers/testContext';
 import { createAccount, createCategory, createRule, importEntries } from '../helpers/testData';
@@ -52,6 +53,44 @@ describe('Budgets', () => {
     expect(await screen.findByRole('button', { name: /Salary/ })).toHaveTextContent(
       'Salary+3,150.00 €',
     );
+  });
+});
+
+describe('Rules', () => {
+  async function openRules(ruleCount) {
+    const context = await createTestContext();
+    const category = await createCategory(context);
+    for (let number = ruleCount; number > 0; number--) {
+      await createRule(context, { value: `Shop ${number}`, categoryId: category.id });
+    }
+    await renderUnlockedApp(context);
+    await pressElement('tab', 'Budgets');
+    await pressButton('Rules');
+    return context;
+  }
+
+  it('shows only the rules that match a search', async () => {
+    await openRules(3);
+
+    await fillField('Search', 'shop 2');
+
+    expect(await screen.findAllByRole('switch')).toHaveLength(1);
+  });
+
+  it('keeps the rank of the rules beyond the first page when one is moved', async () => {
+    const { database } = await openRules(22);
+    const listValues = async () => (await listRules(database)).map(rule => rule.value);
+    const [first, second, ...others] = await listValues();
+
+    fireEvent(
+      await screen.findByLabelText(`Reorder Name contains “${first}”`),
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName: 'moveDown' },
+      },
+    );
+
+    await waitFor(async () => expect(await listValues()).toEqual([second, first, ...others]));
   });
 });
 

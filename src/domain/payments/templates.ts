@@ -3,6 +3,9 @@ import { FORM_KINDS, type PaymentTemplate } from '../../types/paymentTemplate';
 import type { Transaction } from '../../types/transaction';
 import type { PaymentOrder } from './orders';
 
+/** The counterparty IBAN of a card payment or a withdrawal is usually a clearing account. */
+const CARD_BOOKING_TEXT_PATTERN = /karte|card|auszahlung|geldautomat/i;
+
 /** Returns `null` for an order that no form can edit without losing some of its content. */
 export function getOrderTemplate(order: PaymentOrder): PaymentTemplate | null {
   const { accountId, executeOn, payload, sourceKey } = order;
@@ -17,7 +20,8 @@ export function getRepaymentTemplate(
 ): PaymentTemplate | null {
   const { accountId, counterpartyName: name, counterpartyIban: iban, currency } = transaction;
   const isCollectedByPayee = transaction.amountMinor < 0 && transaction.mandateId !== null;
-  if (!iban || currency !== 'EUR' || isCollectedByPayee) {
+  const isCardBooking = CARD_BOOKING_TEXT_PATTERN.test(transaction.bookingText ?? '');
+  if (!iban || currency !== 'EUR' || isCollectedByPayee || isCardBooking) {
     return null;
   }
   const amountMinor = Math.abs(transaction.amountMinor);

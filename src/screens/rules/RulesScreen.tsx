@@ -2,28 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
-import { SortableList } from '../../components/common/SortableList';
-import { RuleRow } from '../../components/rules/RuleRow';
-import { useAction } from '../../hooks/useAction';
+import { RuleList } from '../../components/rules/RuleList';
 import { useApplyRules } from '../../hooks/useApplyRules';
-import { useRuleDescription } from '../../hooks/useRuleDescription';
-import { useListRulesQuery, useReorderRulesMutation } from '../../store/api/rulesApi';
+import { useListRulesQuery } from '../../store/api/rulesApi';
 import type { ScreenProps } from '../../types/navigation';
 
 export function RulesScreen({ navigation }: ScreenProps<'Rules'>): ReactElement {
   const { t } = useTranslation('rules');
   const scrollRef = useAnimatedRef<ScrollView>();
-  const describeRule = useRuleDescription();
   const query = useListRulesQuery();
   const apply = useApplyRules();
-  const [reorderRules] = useReorderRulesMutation();
-  const reorder = useAction((orderedIds: string[]) => reorderRules(orderedIds).unwrap());
   const openNewRule = (): void => navigation.navigate('RuleEditor');
   return (
     <Screen
@@ -50,18 +43,7 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>): ReactElement 
               <Button label={t('empty.action')} onPress={openNewRule} />
             </EmptyState>
           ) : (
-            <>
-              <AppText variant="caption" colour="textSecondary">
-                {t('explanation')}
-              </AppText>
-              <SortableList
-                items={rules}
-                getName={describeRule}
-                renderRow={rule => <RuleRow rule={rule} />}
-                onReorder={reorder.run}
-                scrollRef={scrollRef}
-              />
-            </>
+            <RuleList rules={rules} scrollRef={scrollRef} />
           )
         }
       </QueryView>

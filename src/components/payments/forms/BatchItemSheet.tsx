@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useTransferFields } from '../../../hooks/payments/useTransferFields';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { DocumentOrder } from '../../../types/paymentDocument';
 import { Button } from '../../common/Button';
 import { Sheet, type SheetState } from '../../common/Sheet';
+import { PromptActions } from '../../tan/PromptActions';
 import { TransferFields } from './TransferFields';
 
 interface Props extends SheetState {
@@ -30,17 +30,11 @@ export function BatchItemSheet({ item, onChange, ...sheetProps }: Props): ReactE
       title={t(item ? 'batch.editItem' : 'batch.addItem')}
       isDismissible={!form.formState.isDirty}
       footer={
-        <View style={styles.buttons}>
-          <View style={styles.button}>
-            <Button variant="outline" label={t('common:cancel')} onPress={sheetProps.onClose} />
-          </View>
-          <View style={styles.button}>
-            <Button
-              label={t('common:save')}
-              onPress={form.handleSubmit(({ transfer }) => onChange(transfer))}
-            />
-          </View>
-        </View>
+        <PromptActions
+          submitLabel={t('common:save')}
+          onSubmit={form.handleSubmit(({ transfer }) => onChange(transfer))}
+          onCancel={sheetProps.onClose}
+        />
       }
     >
       <FormProvider {...form}>
@@ -56,8 +50,3 @@ export function BatchItemSheet({ item, onChange, ...sheetProps }: Props): ReactE
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1 },
-});
