@@ -65,6 +65,7 @@ async function captureRefusals(app: SceneContext): Promise<void> {
   await pressButton(t('payments:review.doNotSend'));
   await captureText(app, t('payments:result.titles.failed'), 'failed');
   await pressButton(t('retry'));
+  await pressButton(t('payments:form.reviewTransfer'));
   await pressButton(t('payments:review.send'));
   await pressButton(t('payments:review.sendAnyway'));
   await captureText(app, t('logins:prompt.tanTitle'), 'tan-photo');

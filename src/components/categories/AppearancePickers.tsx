@@ -16,14 +16,13 @@ export function ColourPicker({ value, onChange }: ControlProps<string>): ReactEl
   const { t } = useTranslation('categories');
   return (
     <FieldFrame label={t('form.colour')}>
-      <View role="radiogroup" style={styles.colourRow}>
+      <View role="radiogroup" style={styles.colourGrid}>
         {COLOUR_NAMES.map(name => (
           <Touchable
             key={name}
             role="radio"
             aria-label={t(`colours.${name}`)}
             aria-checked={PALETTE[name] === value}
-            hitSlop={3}
             onPress={() => onChange(PALETTE[name])}
             style={[styles.swatch, { backgroundColor: PALETTE[name] }]}
           >
@@ -64,9 +63,10 @@ export function IconPicker({
 }
 
 const styles = StyleSheet.create({
-  colourRow: { flexDirection: 'row', gap: 6 },
+  colourGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   swatch: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '22%',
     height: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.field,
     alignItems: 'center',

@@ -53,7 +53,7 @@ export function GridTile({
   return (
     <Touchable onPress={() => onPress()} style={styles.cell}>
       <IconTile icon={icon} tint={tint} size={52} />
-      <AppText variant="label" isCentred maxFontSizeMultiplier={1.1}>
+      <AppText variant="smallLabel" isCentred maxFontSizeMultiplier={1.1}>
         {title}
       </AppText>
     </Touchable>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PALETTE } from '../../constants/colours';
+import { hasErrorCode } from '../../domain/errors';
 import { findImmediateKind } from '../../domain/payments/orders';
 import { getOrderTemplate } from '../../domain/payments/templates';
 import { useAction } from '../../hooks/useAction';
@@ -100,6 +101,19 @@ export function ResultActions({ detail }: { detail: OrderDetail }): ReactElement
   });
   if (order.status === 'unknown') {
     return <UnknownOutcomeActions detail={detail} />;
+  }
+  if (order.status === 'failed' && hasErrorCode(order.error, 'common.cancelled')) {
+    // The user may have cancelled because of a fraud warning, so a retry is not the main action.
+    return (
+      <>
+        <Button label={t('common:done')} onPress={navigation.goBack} />
+        <Button
+          variant="text"
+          label={t('common:retry')}
+          onPress={template ? editCopy : reviewCopy.run}
+        />
+      </>
+    );
   }
   if (order.status === 'failed' || order.status === 'rejected') {
     return (
