@@ -32,7 +32,6 @@ function createSession(bank, bankId, { userId, pin } = TEST_LOGINS.standard) {
     security: createPinTanProfile(pin),
     prompts: createAnsweringPrompts(),
     transport: bank.transport,
-    log: createDiagnosticLog(Date.now),
     clock: createInstantClock(),
     log: createDiagnosticLog(Date.now),
   };
