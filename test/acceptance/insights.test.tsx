@@ -36,9 +36,7 @@ describe('forecast', () => {
 
     await openHousehold();
 
-    expect(
-      await screen.findByRole('button', { name: 'Current account' }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Current account' })).toBeOnTheScreen();
   });
 });
 

@@ -22,13 +22,11 @@ async function listSnapshotChanges(
   account: Account,
 ): Promise<(Money & { date: IsoDate })[]> {
   const snapshots = await listSnapshots(database, account.id);
-  return snapshots
-    .slice(1)
-    .map(({ date, balanceMinor }, index) => ({
-      date,
-      amountMinor: balanceMinor - snapshots[index].balanceMinor,
-      currency: account.currency,
-    }));
+  return snapshots.slice(1).map(({ date, balanceMinor }, index) => ({
+    date,
+    amountMinor: balanceMinor - snapshots[index].balanceMinor,
+    currency: account.currency,
+  }));
 }
 
 /** Returns the accounts' total at the end of each day, counted back from today at today's rates. */
