@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BankPromptSheet } from '../components/tan/BankPromptSheet';
+import { BankPromptHost } from '../components/tan/BankPromptHost';
 import { useEntitlementRenewal } from '../hooks/useAddOns';
 import { useAutoLock } from '../hooks/useAutoLock';
 import { useAutomaticRefresh } from '../hooks/useBankRefresh';
@@ -13,8 +13,9 @@ export function UnlockedApp(): ReactElement {
   useEntitlementRenewal();
   return (
     <View style={styles.root} onStartShouldSetResponderCapture={recordActivity}>
-      <AppStack />
-      <BankPromptSheet />
+      <BankPromptHost>
+        <AppStack />
+      </BankPromptHost>
     </View>
   );
 }

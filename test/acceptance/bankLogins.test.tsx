@@ -147,3 +147,15 @@ describe('a connected bank', () => {
     expect(await screen.findByText('No bank connected yet')).toBeOnTheScreen();
   });
 });
+
+describe('a bank prompt', () => {
+  it('hides the screen behind it from screen readers', async () => {
+    const { context } = await createBankContext();
+    await openLoginForm(context, 'Musterbank');
+
+    await submitCredentials(TEST_LOGINS.standard);
+    await screen.findByRole('button', { name: /^smsTAN/ });
+
+    expect(screen.getByLabelText('Login ID', { includeHiddenElements: true })).not.toBeVisible();
+  });
+});

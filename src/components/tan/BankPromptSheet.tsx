@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '../../hooks/usePlatform';
 import type { BankPrompt } from '../../types/bankPrompt';
@@ -59,10 +59,9 @@ function PromptFooter({ prompt }: { prompt: BankPrompt }): ReactElement {
 }
 
 /** Answers the questions of all bank dialogs, one at a time. Locking the app cancels them. */
-export function BankPromptSheet(): ReactElement {
+export function BankPromptSheet({ prompts }: { prompts: readonly BankPrompt[] }): ReactElement {
   const { t } = useTranslation('logins');
   const { promptQueue } = useAppContext();
-  const prompts = useSyncExternalStore(promptQueue.subscribe, promptQueue.getPrompts);
   // While the sheet closes it keeps the answered prompt, and a new one waits until it reopens.
   const [shownPrompt, setShownPrompt] = useState<BankPrompt | null>(null);
   const [isClosing, setIsClosing] = useState(false);
