@@ -47,8 +47,7 @@ export function dependsOnDecimalSeparator(cell: string): boolean {
   return /^\D*[1-9]\d{0,2}[.,]\d{3}[^\d.,]*$/.test(cell);
 }
 
-/** Returns the separator that an amount such as `12,50` proves, or `null` if there is none. */
-export function inferDecimalSeparator(cells: string[]): DecimalSeparator | null {
+function findProvenSeparator(cells: string[]): DecimalSeparator | null {
   for (const cell of cells) {
     const separators = listPossibleSeparators(splitAmount(cell)?.digits ?? '');
     if (separators.length === 1) {
@@ -56,6 +55,17 @@ export function inferDecimalSeparator(cells: string[]): DecimalSeparator | null 
     }
   }
   return null;
+}
+
+/**
+ * Returns the separator that an amount such as `12,50` proves, or `null` if there is none. It is
+ * also `null` for `12.5` beside `1.000`, where mixed notations are likelier than three decimals.
+ */
+export function inferDecimalSeparator(cells: string[]): DecimalSeparator | null {
+  const separator = findProvenSeparator(cells);
+  const impliesThreeDecimals =
+    separator && cells.some(cell => dependsOnDecimalSeparator(cell) && cell.includes(separator));
+  return impliesThreeDecimals ? null : separator;
 }
 
 /** Returns `null` if `cell` is no amount. `defaultSeparator` decides only what `cell` leaves open. */

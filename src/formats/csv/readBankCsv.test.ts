@@ -143,6 +143,24 @@ describe('readBankCsv with an ambiguous file', () => {
     });
   });
 
+  it.each([
+    ['1.000', '12.5'],
+    ['1,000', '12,5'],
+  ])('asks what %s means beside %s', async (value, otherValue) => {
+    const lines = [HEADER, `01.02.2027;A;${value}`, `02.02.2027;B;${otherValue}`];
+
+    expect(await readRequest(lines)).toMatchObject({
+      question: 'decimalSeparator',
+      example: { lineNumber: 2, value },
+    });
+  });
+
+  it('reads 1.000 as a thousand beside an amount with a decimal comma', async () => {
+    const entries = await readEntries([HEADER, '01.02.2027;A;1.000', '02.02.2027;B;12,5']);
+
+    expect(entries).toMatchObject([{ amountMinor: 100_000 }, { amountMinor: 1250 }]);
+  });
+
   it('asks which of two amount columns to use', async () => {
     expect(await readRequest(['Datum;Betrag;Betrag', '01.02.2027;1;2'])).toMatchObject({
       question: 'columns',
