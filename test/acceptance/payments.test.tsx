@@ -1,53 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FAKE_ACCOUNTS } from '../../dev/fake-bank/data/accounts';
 import { REGISTERED_PAYEE } from '../../dev/fake-bank/data/payees';
 import { UNKNOWN_OUTCOME_PURPOSE } from '../../dev/fake-bank/jobs/transferJobs';
-import { TEST_TAN } from '../../dev/fake-bank/testLogins';
 import { listOrders, markRestoredOrders } from '../../src/database/orderRepository';
-import { listPlannedPayments } from '../../src/database/plannedPaymentRepository';
 import { formatIban } from '../../src/domain/iban';
 import { writeGiroCode } from '../../src/formats/girocode/giroCode';
 import { buildItem, createPaymentContext } from '../helpers/paymentContext';
-import { fillField, pressButton, pressElement, renderUnlockedApp } from '../helpers/renderApp';
+import {
+  confirmWithTan,
+  fillTransfer,
+  openForm,
+  openList,
+  reviewAndSend,
+} from '../helpers/paymentScreens';
+import { fillField, pressButton, renderUnlockedApp } from '../helpers/renderApp';
 import { importEntries } from '../helpers/testData';
-
-const SCHEDULE = {
-  firstDate: '2027-04-01',
-  unit: 'month',
-  interval: 1,
-  executionDay: 1,
-  lastDate: null,
-};
-
-async function openForm(context, title) {
-  await renderUnlockedApp(context);
-  await pressButton('New payment');
-  await pressButton(title);
-}
-
-async function openList(context, title) {
-  await renderUnlockedApp(context);
-  await pressElement('tab', 'More');
-  await pressButton(title);
-}
-
-async function fillTransfer({ name = REGISTERED_PAYEE.name, iban = REGISTERED_PAYEE.iban } = {}) {
-  await fillField('Amount', '248,50');
-  await fillField('Recipient', name);
-  await fillField('IBAN', iban);
-}
-
-async function reviewAndSend() {
-  await pressButton(/^Review (transfer|order)$/);
-  await screen.findByRole('heading', { name: 'Review' });
-  await pressButton('Send');
-}
-
-async function confirmWithTan() {
-  await fillField('TAN', TEST_TAN);
-  await pressButton('Confirm');
-  await screen.findByText('Order sent');
-}
 
 describe('acceptance check 3', () => {
   it('shows the challenge of a transfer, and marks it as sent after the correct TAN', async () => {
@@ -235,103 +201,5 @@ describe('an unknown outcome', () => {
     await pressButton('Update account');
 
     expect(await screen.findByText('Confirmed by a transaction on your account')).toBeOnTheScreen();
-  });
-});
-
-describe('the other forms', () => {
-  it('send a batch with the total of its items', async () => {
-    const { context, bank, fakeAccount } = await createPaymentContext();
-    await openForm(context, 'Batch');
-    for (const expectedCount of ['1 payment', '2 payments']) {
-      await pressButton('Add a payment');
-      await fillTransfer();
-      await pressButton('Save');
-      await screen.findByText(expectedCount);
-    }
-
-    await reviewAndSend();
-    await confirmWithTan();
-
-    expect(bank.listBookedEntries(fakeAccount)).toMatchObject([{ amountMinor: -497_00 }]);
-  });
-
-  it('move money to an own account', async () => {
-    const { context, bank } = await createPaymentContext();
-    await openForm(context, 'Own accounts');
-    await fillField('Amount', '100');
-
-    await reviewAndSend();
-    await confirmWithTan();
-
-    expect(bank.listBookedEntries(FAKE_ACCOUNTS.savings)).toMatchObject([{ amountMinor: 100_00 }]);
-  });
-
-  it('send a foreign transfer', async () => {
-    const { context } = await createPaymentContext();
-    await openForm(context, 'Abroad');
-    await fillField('Amount', '99.90');
-    const texts = {
-      Recipient: 'Jane Doe',
-      'IBAN or account number': '1234 5678',
-      BIC: 'chasus33',
-      'Street and number': 'Main St 1',
-      Town: 'Boston',
-      'Country code': 'us',
-    };
-    for (const [label, text] of Object.entries(texts)) {
-      screen.getAllByLabelText(label).forEach(input => fireEvent.changeText(input, text));
-    }
-
-    await reviewAndSend();
-    await confirmWithTan();
-
-    expect(await listOrders(context.database)).toMatchObject([
-      { amountMinor: 99_90, currency: 'USD' },
-    ]);
-  });
-
-  it('create a standing order', async () => {
-    const { context } = await createPaymentContext();
-    await openForm(context, 'Standing order');
-    await fillTransfer();
-    await pressButton(/^First payment/);
-    fireEvent.press(await screen.findByText('31'));
-
-    await reviewAndSend();
-    await confirmWithTan();
-
-    expect(await listPlannedPayments(context.database)).toMatchObject([
-      { schedule: { firstDate: '2027-03-31', executionDay: 99 } },
-    ]);
-  });
-
-  it('change a standing order', async () => {
-    const { context, sendNewOrder } = await createPaymentContext();
-    await sendNewOrder({ kind: 'standing', schedule: SCHEDULE });
-    await openList(context, 'Standing orders');
-    await pressButton(/Radwerk/);
-    await pressButton('Change standing order');
-    await fillField('Amount', '300');
-
-    await reviewAndSend();
-    await confirmWithTan();
-
-    expect(await listPlannedPayments(context.database)).toMatchObject([
-      { schedule: SCHEDULE, transfer: { amountMinor: 300_00 } },
-    ]);
-  });
-
-  it('cancel a scheduled transfer', async () => {
-    const { context, sendNewOrder } = await createPaymentContext();
-    await sendNewOrder({ kind: 'scheduled', executeOn: '2027-03-25' });
-    await openList(context, 'Scheduled transfers');
-    await pressButton(/Radwerk/);
-
-    await pressButton('Cancel this transfer');
-    await pressButton('Delete at the bank');
-    await confirmWithTan();
-    await pressButton('Done');
-
-    expect(await screen.findByText('No scheduled transfers')).toBeOnTheScreen();
   });
 });
