@@ -7,7 +7,13 @@ import { KontorError } from '../../src/domain/errors';
 import { purchaseAddOn } from '../../src/services/purchases/managePurchases';
 import { buildDebitFile, createDebitContext } from '../helpers/debitContext';
 import { createPaymentContext } from '../helpers/paymentContext';
-import { fillField, pressButton, pressElement, renderUnlockedApp } from '../helpers/renderApp';
+import {
+  fillField,
+  openMoreItem,
+  pressButton,
+  pressElement,
+  renderUnlockedApp,
+} from '../helpers/renderApp';
 import { createTestContext } from '../helpers/testContext';
 
 async function choosePaymentType(context, name) {
@@ -16,18 +22,12 @@ async function choosePaymentType(context, name) {
   await pressButton(name);
 }
 
-async function openFromMore(context, name) {
-  await renderUnlockedApp(context);
-  await pressElement('tab', 'More');
-  await pressButton(name);
-}
-
 async function pickMemberList(context, text) {
   context.documentPicker.pickFile.mockResolvedValue({
     name: 'members.csv',
     content: Buffer.from(text),
   });
-  await openFromMore(context, 'Mandates');
+  await openMoreItem(context, 'Mandates');
   await pressButton('Import members');
   await pressButton(/^Choose/);
 }
@@ -48,7 +48,7 @@ describe('the Store', () => {
       name: 'debits.xml',
       content: await buildDebitFile(),
     });
-    await openFromMore(context, 'Import SEPA file');
+    await openMoreItem(context, 'Import SEPA file');
     await pressButton(/^Choose/);
 
     await pressButton(/^Review/);
@@ -57,7 +57,7 @@ describe('the Store', () => {
   });
 
   it("sells an add-on at the store's price", async () => {
-    await openFromMore(await createTestContext(), 'Store');
+    await openMoreItem(await createTestContext(), 'Store');
 
     await pressButton('Subscribe for €11.99 a year');
 
@@ -68,7 +68,7 @@ describe('the Store', () => {
     const context = await createTestContext();
     context.billing.listReceipts.mockResolvedValue([]);
     context.storeStatuses.set('directDebit', 'active');
-    await openFromMore(context, 'Store');
+    await openMoreItem(context, 'Store');
 
     await pressButton('Restore purchases');
 
@@ -80,7 +80,7 @@ describe('the Store', () => {
     await purchaseAddOn(context, 'directDebit');
     context.storeStatuses.set('directDebit', 'refunded');
 
-    await openFromMore(context, 'Store');
+    await openMoreItem(context, 'Store');
 
     expect(await screen.findByText('Refunded')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('the Store', () => {
     context.billing.products.mockRejectedValueOnce(
       new KontorError('store.unavailable', 'test outage'),
     );
-    await openFromMore(context, 'Store');
+    await openMoreItem(context, 'Store');
 
     await pressButton(/^The prices could not be loaded/);
 
@@ -143,7 +143,7 @@ describe('the mandate register', () => {
 
   it('collects from the chosen members only', async () => {
     const { context, listMandates } = await createDebitContext();
-    await openFromMore(context, 'Mandates');
+    await openMoreItem(context, 'Mandates');
     await pressButton('Collect fees');
     await fillField('Purpose', 'Beitrag 2027');
     await pressElement('checkbox', /Ben Albrecht/);
@@ -182,7 +182,7 @@ describe('the mandate register', () => {
 
   it('stores a mandate that is entered by hand', async () => {
     const { context, listMandates } = await createDebitContext({ memberCount: 0 });
-    await openFromMore(context, 'Mandates');
+    await openMoreItem(context, 'Mandates');
     await pressButton('New mandate');
     await fillField('Name', 'Ida Otto');
     await fillField('IBAN', FAKE_MEMBERS[0].iban);
@@ -199,7 +199,7 @@ describe('the mandate register', () => {
     const { context, collectFees, refreshBank } = await createDebitContext({ memberCount: 16 });
     await collectFees();
     await refreshBank();
-    await openFromMore(context, 'Mandates');
+    await openMoreItem(context, 'Mandates');
 
     await pressButton('Insufficient funds');
     await pressButton('Collect again');

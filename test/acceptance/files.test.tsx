@@ -15,21 +15,21 @@ import {
 } from '../helpers/bankFiles';
 import { COUNTERPARTY_IBAN, OWNER_IBAN } from '../helpers/formatSamples';
 import { acceptPayees, buildItem, createPaymentContext } from '../helpers/paymentContext';
-import { fillField, pressButton, pressElement, renderUnlockedApp } from '../helpers/renderApp';
+import {
+  fillField,
+  openMoreItem,
+  pressButton,
+  pressElement,
+  renderUnlockedApp,
+} from '../helpers/renderApp';
 import { createTestContext } from '../helpers/testContext';
 import { createAccount, importEntries, listAllTransactions } from '../helpers/testData';
 
 const THREE_ORDERS = [120_00, 35_50, 1_000_05].map(amountMinor => buildItem({ amountMinor }));
 
-async function openFromMore(context, name) {
-  await renderUnlockedApp(context);
-  await pressElement('tab', 'More');
-  await pressButton(name);
-}
-
 async function openFile(context, screenName, content) {
   offerFile(context, await content);
-  await openFromMore(context, screenName);
+  await openMoreItem(context, screenName);
   await pressButton('Choose file');
 }
 
@@ -69,7 +69,7 @@ describe('acceptance check 10', () => {
       account,
       dates.map(bookingDate => ({ bookingDate })),
     );
-    await openFromMore(context, 'Export transactions');
+    await openMoreItem(context, 'Export transactions');
 
     await pressButton(/^Period/);
     await pressButton('This month');
@@ -200,14 +200,14 @@ describe('Statements', () => {
   async function openNewestStatement() {
     const { context, account } = await createPaymentContext();
     await syncStatements(context, { accountId: account.id });
-    await openFromMore(context, 'Statements');
+    await openMoreItem(context, 'Statements');
     await pressButton(/14 unread/);
     await pressButton(/^Statement 2\/2027/);
     return { context, viewer: await screen.findByTestId('pdf-viewer') };
   }
 
   it('fetches the statements of all accounts', async () => {
-    await openFromMore((await createPaymentContext()).context, 'Statements');
+    await openMoreItem((await createPaymentContext()).context, 'Statements');
 
     await pressButton('Fetch new statements');
 

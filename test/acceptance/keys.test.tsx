@@ -11,13 +11,7 @@ import {
   submitNewKeyFile,
 } from '../helpers/loginSteps';
 import { createPaymentContext } from '../helpers/paymentContext';
-import { fillField, pressButton, pressElement, renderUnlockedApp } from '../helpers/renderApp';
-
-async function openMoreItem(context, title) {
-  await renderUnlockedApp(context);
-  await pressElement('tab', 'More');
-  await pressButton(title);
-}
+import { fillField, openMoreItem, pressButton } from '../helpers/renderApp';
 
 describe('key files', () => {
   it('names a wrong file password', async () => {

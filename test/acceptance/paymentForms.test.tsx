@@ -3,14 +3,8 @@ import { FAKE_ACCOUNTS } from '../../dev/fake-bank/data/accounts';
 import { listOrders } from '../../src/database/orderRepository';
 import { listPlannedPayments } from '../../src/database/plannedPaymentRepository';
 import { createPaymentContext } from '../helpers/paymentContext';
-import {
-  confirmWithTan,
-  fillTransfer,
-  openForm,
-  openList,
-  reviewAndSend,
-} from '../helpers/paymentScreens';
-import { fillField, pressButton } from '../helpers/renderApp';
+import { confirmWithTan, fillTransfer, openForm, reviewAndSend } from '../helpers/paymentScreens';
+import { fillField, openMoreItem, pressButton } from '../helpers/renderApp';
 
 const SCHEDULE = {
   firstDate: '2027-04-01',
@@ -90,7 +84,7 @@ describe('the payment forms', () => {
   it('change a standing order', async () => {
     const { context, sendNewOrder } = await createPaymentContext();
     await sendNewOrder({ kind: 'standing', schedule: SCHEDULE });
-    await openList(context, 'Standing orders');
+    await openMoreItem(context, 'Standing orders');
     await pressButton(/Radwerk/);
     await pressButton('Change standing order');
     await fillField('Amount', '300');
@@ -106,7 +100,7 @@ describe('the payment forms', () => {
   it('cancel a scheduled transfer', async () => {
     const { context, sendNewOrder } = await createPaymentContext();
     await sendNewOrder({ kind: 'scheduled', executeOn: '2027-03-25' });
-    await openList(context, 'Scheduled transfers');
+    await openMoreItem(context, 'Scheduled transfers');
     await pressButton(/Radwerk/);
 
     await pressButton('Cancel this transfer');

@@ -5,14 +5,8 @@ import { listOrders, markRestoredOrders } from '../../src/database/orderReposito
 import { formatIban } from '../../src/domain/iban';
 import { writeGiroCode } from '../../src/formats/girocode/giroCode';
 import { buildItem, createPaymentContext } from '../helpers/paymentContext';
-import {
-  confirmWithTan,
-  fillTransfer,
-  openForm,
-  openList,
-  reviewAndSend,
-} from '../helpers/paymentScreens';
-import { fillField, pressButton, renderUnlockedApp } from '../helpers/renderApp';
+import { confirmWithTan, fillTransfer, openForm, reviewAndSend } from '../helpers/paymentScreens';
+import { fillField, openMoreItem, pressButton, renderUnlockedApp } from '../helpers/renderApp';
 import { importEntries } from '../helpers/testData';
 
 describe('acceptance check 3', () => {
@@ -78,7 +72,7 @@ describe('acceptance check 12', () => {
     const { context, createDraft, exchangeMessage } = await createPaymentContext();
     await createDraft();
     context.networkStatus.setOnline(false);
-    await openList(context, 'Orders');
+    await openMoreItem(context, 'Orders');
     await pressButton(/^Radwerk/);
 
     await screen.findByText(/^You are offline/);
@@ -146,7 +140,7 @@ describe('the review', () => {
   it('sends once after a double tap', async () => {
     const { context, bank, createDraft } = await createPaymentContext();
     await createDraft();
-    await openList(context, 'Orders');
+    await openMoreItem(context, 'Orders');
     await pressButton(/^Radwerk/);
     const button = await screen.findByRole('button', { name: 'Send', disabled: false });
 
@@ -178,7 +172,7 @@ describe('the review', () => {
     const { context, createDraft, exchangeMessage } = await createPaymentContext();
     await createDraft();
     await markRestoredOrders(context.database);
-    await openList(context, 'Orders');
+    await openMoreItem(context, 'Orders');
     await pressButton(/^Radwerk/);
 
     await pressButton('Send');

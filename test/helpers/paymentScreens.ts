@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { REGISTERED_PAYEE } from '../../dev/fake-bank/data/payees';
 import { TEST_TAN } from '../../dev/fake-bank/testLogins';
-import { fillField, pressButton, pressElement, renderUnlockedApp } from './renderApp';
+import { fillField, pressButton, renderUnlockedApp } from './renderApp';
 
 export async function openForm(context, title) {
   await renderUnlockedApp(context);
   await pressButton('New payment');
-  await pressButton(title);
-}
-
-export async function openList(context, title) {
-  await renderUnlockedApp(context);
-  await pressElement('tab', 'More');
   await pressButton(title);
 }
 

@@ -36,3 +36,9 @@ export async function renderUnlockedApp(context) {
   await screen.findByRole('tab', { name: 'Accounts' });
   return result;
 }
+
+export async function openMoreItem(context, title) {
+  await renderUnlockedApp(context);
+  await pressElement('tab', 'More');
+  await pressButton(title);
+}
